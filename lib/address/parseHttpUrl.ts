@@ -1,0 +1,9 @@
+/** Returns the parsed URL, or `null` when `input` is malformed or its scheme is not http(s). */
+export function parseHttpUrl(input: string, baseUrl?: string): URL | null {
+  try {
+    const url = new URL(input, baseUrl);
+    return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
+  } catch {
+    return null;
+  }
+}

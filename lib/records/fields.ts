@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+
+import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from '@/constants/limits';
+
+// Ids and digests become file names, so their patterns admit no path characters.
+export const idSchema = v.pipe(v.string(), v.regex(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/));
+export const digestSchema = v.pipe(v.string(), v.regex(/^[\da-f]{64}$/));
+
+/** The output of `Date.prototype.toISOString`, which sorts chronologically as text. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.regex(
+    /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3])(?::[0-5]\d){2}\.\d{3}Z$/
+  )
+);
+
+export const httpUrlSchema = v.pipe(
+  v.string(),
+  v.maxLength(MAX_URL_LENGTH),
+  v.regex(/^https?:\/\/[^\s/?#]/)
+);
+
+export const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));

@@ -1,0 +1,16 @@
+import type { CryptoProvider } from './CryptoProvider';
+import type { FileSystem } from './FileSystem';
+import type { HttpClient } from './HttpClient';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { NetworkStatus } from './NetworkStatus';
+
+/** The services that are not React components. Stores are created from these. */
+export interface CoreServices {
+  /** Files that the system may delete when storage is low. */
+  cacheFiles: FileSystem;
+  crypto: CryptoProvider;
+  documentFiles: FileSystem;
+  httpClient: HttpClient;
+  keyValueStorage: KeyValueStorage;
+  networkStatus: NetworkStatus;
+}

@@ -1,0 +1,7 @@
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
+
+/** Returns at most `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+}

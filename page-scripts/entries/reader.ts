@@ -1,0 +1,71 @@
+import type { ReaderCommand, ReaderScriptOptions } from '@/lib/reader/readerProtocol';
+import { trackControlsVisibility } from '@/page-scripts/reader/controlsVisibility';
+import { createFindController } from '@/page-scripts/reader/find';
+import { closeFootnote } from '@/page-scripts/reader/footnotes';
+import { listHeadings } from '@/page-scripts/reader/headings';
+import { createImageController, LARGE_IMAGE_CLASS } from '@/page-scripts/reader/images';
+import { createLinkHandler } from '@/page-scripts/reader/links';
+import { postEvent } from '@/page-scripts/reader/postEvent';
+import { createScrollAnchor } from '@/page-scripts/reader/scrollAnchor';
+import { makeTablesScrollable } from '@/page-scripts/reader/tables';
+import { TextIndex } from '@/page-scripts/reader/TextIndex';
+
+function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
+  const article = document.querySelector('article')!;
+  makeTablesScrollable(article);
+  // Collapsed text could be neither found nor scrolled to.
+  for (const details of article.querySelectorAll('details')) details.open = true;
+
+  const index = new TextIndex(article);
+  const scrollAnchor = createScrollAnchor(index);
+  const images = createImageController(article);
+  const find = createFindController(index, scrollAnchor);
+  const followLink = createLinkHandler(articleUrl, index, scrollAnchor);
+  const toggleControls = trackControlsVisibility();
+
+  function handleClick(event: MouseEvent) {
+    const target = event.target as Element;
+    const link = target.closest('a[href]');
+    const hadOpenFootnote = closeFootnote();
+    if (link) event.preventDefault();
+
+    if (target instanceof HTMLImageElement && target.classList.contains(LARGE_IMAGE_CLASS)) {
+      postEvent({ type: 'imagePress', url: target.dataset.src ?? target.src, alt: target.alt });
+    } else if (link) followLink(link);
+    else if (!hadOpenFootnote && getSelection()?.isCollapsed) toggleControls();
+  }
+
+  function runCommand(command: ReaderCommand) {
+    switch (command.type) {
+      case 'setVariables':
+        return document.documentElement.setAttribute('style', command.variables);
+      case 'setFontFaces':
+        return document.querySelector('[data-font-faces]')?.replaceChildren(command.fontFaces);
+      case 'showImage':
+        return images.showImage(command.url, command.dataUri);
+      case 'showImageFailure':
+        return images.showFailure(command.url, command.message);
+      case 'retryImages':
+        return images.retryImages();
+      case 'scrollToOffset':
+        return scrollAnchor.scrollToOffset(command.textOffset);
+      case 'find':
+        return find.findText(command.query);
+      case 'stepMatch':
+        return find.stepMatch(command.step);
+    }
+  }
+
+  // iOS sends clicks on plain text only when an element below the body listens for them.
+  article.addEventListener('click', () => {});
+  document.addEventListener('click', handleClick);
+  // The web view dispatches messages on the window on iOS, and on the document on Android.
+  addEventListener('message', (event) => runCommand(JSON.parse(event.data)), { capture: true });
+
+  if (initialTextOffset > 0) scrollAnchor.scrollToOffset(initialTextOffset);
+  postEvent({ type: 'ready', headings: listHeadings(index) });
+}
+
+export function main(options: ReaderScriptOptions): void {
+  document.addEventListener('DOMContentLoaded', () => startReader(options));
+}

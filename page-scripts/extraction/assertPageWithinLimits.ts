@@ -1,0 +1,17 @@
+import { MAX_PAGE_DEPTH, MAX_PAGE_ELEMENT_COUNT } from '@/constants/limits';
+import { ConversionError } from '@/lib/article/ConversionError';
+
+function exceedsDepth(element: Element, remainingDepth: number): boolean {
+  if (remainingDepth === 0) return true;
+  for (let child = element.firstElementChild; child; child = child.nextElementSibling) {
+    if (exceedsDepth(child, remainingDepth - 1)) return true;
+  }
+  return false;
+}
+
+export function assertPageWithinLimits(document: Document): void {
+  if (document.getElementsByTagName('*').length > MAX_PAGE_ELEMENT_COUNT) {
+    throw new ConversionError('tooManyElements');
+  }
+  if (exceedsDepth(document.documentElement, MAX_PAGE_DEPTH)) throw new ConversionError('tooDeep');
+}

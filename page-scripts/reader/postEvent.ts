@@ -1,0 +1,4 @@
+import type { ReaderEvent } from '@/lib/reader/readerProtocol';
+import { postMessageToApp } from '@/page-scripts/postMessageToApp';
+
+export const postEvent = postMessageToApp<ReaderEvent>;

@@ -1,0 +1,14 @@
+import type { ComponentType, Ref } from 'react';
+import type { WebView, WebViewProps } from 'react-native-webview';
+
+import type { CoreServices } from '@/lib/services/CoreServices';
+
+export type WebViewRef = Pick<
+  WebView,
+  'goBack' | 'goForward' | 'reload' | 'stopLoading' | 'injectJavaScript' | 'postMessage'
+>;
+
+/** Everything platform-specific that an entry point hands to the app. */
+export interface Services extends CoreServices {
+  WebView: ComponentType<WebViewProps & { ref?: Ref<WebViewRef> }>;
+}

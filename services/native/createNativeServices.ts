@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Paths } from 'expo-file-system';
+import { WebView } from 'react-native-webview';
+
+import { createHttpClient } from '@/services/createHttpClient';
+import type { Services } from '@/services/Services';
+
+import { createExpoFileSystem } from './createExpoFileSystem';
+import { createNetInfoStatus } from './createNetInfoStatus';
+import { expoCrypto } from './expoCrypto';
+
+export function createNativeServices(): Services {
+  return {
+    cacheFiles: createExpoFileSystem(Paths.cache),
+    crypto: expoCrypto,
+    documentFiles: createExpoFileSystem(Paths.document),
+    httpClient: createHttpClient(fetch),
+    keyValueStorage: AsyncStorage,
+    networkStatus: createNetInfoStatus(),
+    WebView,
+  };
+}

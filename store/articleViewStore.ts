@@ -1,0 +1,56 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ArticleHeading, ReaderCommand, ReaderEvent } from '@/lib/reader/readerProtocol';
+
+type EventListener = (event: ReaderEvent) => void;
+
+interface ArticleViewState {
+  /** Number of times that the document has loaded. Commands are lost while it is 0. */
+  loadCount: number;
+  headings: ArticleHeading[];
+  position: { textOffset: number; progress: number } | null;
+  areControlsVisible: boolean;
+
+  attachWebView(webView: { postMessage(data: string): void } | null): void;
+  sendCommand(command: ReaderCommand): void;
+  dispatchEvent(event: ReaderEvent): void;
+  /** Returns the function that removes the listener. */
+  addEventListener(listener: EventListener): () => void;
+}
+
+/** Creates the channel between one Reader document and the controls around it. */
+export function createArticleViewStore() {
+  let webView: { postMessage(data: string): void } | null = null;
+  const listeners = new Set<EventListener>();
+
+  return createStore<ArticleViewState>((set, get) => ({
+    loadCount: 0,
+    headings: [],
+    position: null,
+    areControlsVisible: true,
+
+    attachWebView(handle) {
+      webView = handle;
+    },
+
+    sendCommand: (command) => webView?.postMessage(JSON.stringify(command)),
+
+    dispatchEvent(event) {
+      if (event.type === 'ready') {
+        set({ loadCount: get().loadCount + 1, headings: event.headings, areControlsVisible: true });
+      } else if (event.type === 'position') {
+        set({ position: { textOffset: event.textOffset, progress: event.progress } });
+      } else if (event.type === 'controlsVisibility') {
+        set({ areControlsVisible: event.isVisible });
+      }
+      for (const listener of listeners) listener(event);
+    },
+
+    addEventListener(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  }));
+}
+
+export type ArticleViewStore = ReturnType<typeof createArticleViewStore>;

@@ -1,0 +1,21 @@
+import type { Stores } from './createStores';
+
+/** Loads what the first screen needs. */
+export async function loadStartupData(stores: Stores): Promise<void> {
+  await stores.preferences.getState().loadPreferences();
+}
+
+/** Loads the collections and resumes background work. Runs once Home is on screen. */
+export async function startBackgroundWork(stores: Stores): Promise<void> {
+  await Promise.all([
+    stores.articles.getState().loadRecords(),
+    stores.folders.getState().loadRecords(),
+    stores.notes.getState().loadRecords(),
+    stores.summaries.getState().loadRecords(),
+    stores.readingPositions.getState().loadPositions(),
+    stores.images.getState().loadPendingArticles(),
+  ]);
+
+  stores.network.subscribe(() => void stores.images.getState().downloadImages());
+  void stores.images.getState().downloadImages();
+}
