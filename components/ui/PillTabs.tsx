@@ -1,0 +1,86 @@
+import { selectionAsync } from 'expo-haptics';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { BORDER_WIDTH, ICON_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { formatNumber } from '@/constants/strings/common';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface PillOption<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+  icon?: IconName;
+}
+
+interface Props<Value> {
+  options: PillOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function PillTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
+  const { colors } = useTheme();
+  const selectedStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
+  const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.cardBorder };
+
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? colors.inverseText : undefined;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={[option.label, option.count].join(' ').trim()}
+            aria-selected={isSelected}
+            onPress={() => {
+              void selectionAsync();
+              onChange(option.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.pill, isSelected ? selectedStyle : unselectedStyle]}>
+              {option.icon && <Icon name={option.icon} size={ICON_SIZE.sm} color={color} />}
+              <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+                {option.label}
+              </AppText>
+              {option.count !== undefined && (
+                <AppText variant="caption" color={color}>
+                  {formatNumber(option.count)}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
+  target: { paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  pill: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    borderWidth: BORDER_WIDTH,
+  },
+  label: { maxWidth: 220 },
+});
