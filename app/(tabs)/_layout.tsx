@@ -1,0 +1,38 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Backdrop } from '@/components/ui/Backdrop';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Sidebar } from '@/components/ui/Sidebar';
+import { TabScene } from '@/components/ui/TabScene';
+import { useLayout } from '@/hooks/useLayout';
+
+export default function TabsLayout() {
+  const { hasSidebar } = useLayout();
+  const TabNavigation = hasSidebar ? Sidebar : BottomBar;
+
+  return (
+    <>
+      <Backdrop />
+      <SafeAreaView edges={['left', 'right']} style={styles.tabs}>
+        <Tabs
+          screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+          tabBar={({ state, navigation }) => (
+            <TabNavigation
+              selectedRouteName={state.routes[state.index].name}
+              onSelect={navigation.navigate}
+            />
+          )}
+        >
+          <Tabs.Screen name="index" />
+        </Tabs>
+      </SafeAreaView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { RootStack } from '@/components/ui/RootStack';
+import { SystemBars } from '@/components/ui/SystemBars';
+import { ThemeProvider } from '@/components/ui/ThemeProvider';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useAppFonts } from '@/components/ui/useAppFonts';
+import { useToastLifecycle } from '@/components/ui/useToastLifecycle';
+import { useStores } from '@/hooks/useStores';
+import { loadStartupData, startBackgroundWork } from '@/store/startStores';
+
+export { CrashScreen as ErrorBoundary } from '@/components/ui/CrashScreen';
+
+void preventAutoHideAsync();
+
+export default function RootLayout() {
+  const stores = useStores();
+  const [isDataLoaded, setIsDataLoaded] = useState(false);
+  const isReady = useAppFonts() && isDataLoaded;
+  useToastLifecycle();
+
+  useEffect(() => {
+    void loadStartupData(stores).then(() => setIsDataLoaded(true));
+  }, [stores]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    void hideAsync();
+    void startBackgroundWork(stores);
+  }, [isReady, stores]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <SystemBars />
+          <RootStack />
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { BarButton } from '@/components/reader/BarButton';
+import { FloatingBar } from '@/components/ui/FloatingBar';
+import { readerStrings } from '@/constants/strings/reader';
+import type { ChapterLink } from '@/lib/records/article';
+
+interface Props {
+  chapterLinks: ChapterLink[];
+  onOpenChapter(url: string): void;
+  onOpenContents(): void;
+}
+
+const strings = readerStrings.chapters;
+
+export function ChapterBar({ chapterLinks, onOpenChapter, onOpenContents }: Props) {
+  if (chapterLinks.length === 0) return null;
+
+  function createPressHandler(relation: ChapterLink['relation']) {
+    const link = chapterLinks.find((candidate) => candidate.relation === relation);
+    return link && (() => onOpenChapter(link.url));
+  }
+
+  return (
+    <FloatingBar style={styles.bar}>
+      <BarButton
+        icon="chevron-back"
+        label={strings.previous}
+        onPress={createPressHandler('previous')}
+      />
+      <BarButton icon="list" label={strings.title} onPress={onOpenContents} />
+      <BarButton
+        icon="chevron-forward"
+        isIconTrailing
+        label={strings.next}
+        onPress={createPressHandler('next')}
+      />
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { readerStrings } from '@/constants/strings/reader';
+import { useReaderEvent } from '@/hooks/useReaderEvent';
+import { useStores } from '@/hooks/useStores';
+import { createDataUri } from '@/lib/images/articleImage';
+import type { ImageCache } from '@/lib/images/imageCache';
+import { createImageLoader } from '@/lib/images/imageLoader';
+import { useServices } from '@/services/ServicesContext';
+import type { ArticleViewStore } from '@/store/articleViewStore';
+
+import { ImageViewer } from './ImageViewer';
+
+interface Props {
+  viewStore: ArticleViewStore;
+  /** `null` for a preview, whose images are held in `previewCache`. */
+  articleId: string | null;
+  previewCache: ImageCache;
+}
+
+/** Answers the document's image requests, and shows a tapped image full screen. */
+export function ArticleImages({ viewStore, articleId, previewCache }: Props) {
+  const { httpClient } = useServices();
+  const { images, network } = useStores();
+  const { sendCommand } = viewStore.getState();
+  const [loadPreviewImage] = useState(() => createImageLoader(previewCache, httpClient));
+  const [openImage, setOpenImage] = useState<{ uri: string; alt: string } | null>(null);
+
+  function loadImage(url: string) {
+    return articleId ? images.getState().loadImage(articleId, url) : loadPreviewImage(url);
+  }
+
+  useReaderEvent(viewStore, 'imageRequest', async ({ url }) => {
+    const image = await loadImage(url);
+    sendCommand(
+      image.status === 'loaded'
+        ? { type: 'showImage', url, dataUri: createDataUri(image) }
+        : { type: 'showImageFailure', url, message: readerStrings.imageFailures[image.status] }
+    );
+  });
+
+  useReaderEvent(viewStore, 'imagePress', async ({ url, alt }) => {
+    if (url.startsWith('data:')) return setOpenImage({ uri: url, alt });
+    const image = await loadImage(url);
+    if (image.status === 'loaded') setOpenImage({ uri: createDataUri(image), alt });
+  });
+
+  useEffect(
+    () => network.subscribe(({ isOnline }) => isOnline && sendCommand({ type: 'retryImages' })),
+    [network, sendCommand]
+  );
+
+  return openImage && <ImageViewer {...openImage} onClose={() => setOpenImage(null)} />;
+}
