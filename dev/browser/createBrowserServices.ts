@@ -1,0 +1,36 @@
+import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
+import { writeSampleLibrary } from '@/dev/samples/writeSampleLibrary';
+import { createHttpClient } from '@/services/createHttpClient';
+import { expoCrypto } from '@/services/native/expoCrypto';
+import type { Services } from '@/services/Services';
+
+import { createPersistentStorage, createTemporaryStorage } from './createBrowserStorage';
+import { createFrameWebView } from './createFrameWebView';
+import { convertToLocalUrl } from './siteUrls';
+
+/** Returns the browser preview's services. docs/testing.md lists the query parameters. */
+export async function createBrowserServices(): Promise<Services> {
+  const parameters = new URLSearchParams(location.search);
+
+  const networkStatus = createFakeNetworkStatus(!parameters.has('offline'));
+  addEventListener('online', () => networkStatus.setOnline(true));
+  addEventListener('offline', () => networkStatus.setOnline(false));
+
+  async function fetchSampleFile(url: string, init: RequestInit) {
+    if (!networkStatus.isOnline()) throw new TypeError(`Cannot fetch url "${url}" while offline`);
+    const response = await fetch(convertToLocalUrl(url), init);
+    // A constructed Response has no URL, so the client reports the requested one.
+    return new Response(response.body, response);
+  }
+
+  const sampleArticleCount = Number(parameters.get('library'));
+  const services: Services = {
+    ...(sampleArticleCount > 0 ? createTemporaryStorage() : await createPersistentStorage()),
+    crypto: expoCrypto,
+    httpClient: createHttpClient(fetchSampleFile),
+    networkStatus,
+    WebView: createFrameWebView(networkStatus.isOnline),
+  };
+  if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);
+  return services;
+}

@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en" dir="ltr">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>The Salt Road | Serial</title>
+    <meta property="og:site_name" content="Serial" />
+    <link rel="stylesheet" href="../site.css" />
+  </head>
+  <body style="--brand: #b5472f">
+    <header class="masthead"><a href="./">Serial</a></header>
+    <nav class="menu"><a href="./">Contents</a><a href="chapter?n=1">Start reading</a></nav>
+    <main>
+      <h1>The Salt Road</h1>
+      <p>A story in thirty short chapters.</p>
+      <script src="chapters.js"></script>
+      <script>
+        renderContents();
+      </script>
+    </main>
+    <footer class="site-footer">© Serial</footer>
+  </body>
+</html>
