@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '@/playwright.config';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const OTHER_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 834, height: 1112 },
+  { width: 1280, height: 800 },
+];
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.capture.ts',
+  globalSetup: '../support/buildBundle.ts',
+  projects: [
+    ...(['light', 'dark'] as const).map((colorScheme) => ({
+      name: colorScheme,
+      use: { colorScheme, viewport: PHONE_VIEWPORT, deviceScaleFactor: 2 },
+    })),
+    ...OTHER_VIEWPORTS.map((viewport) => ({
+      name: `width-${viewport.width}`,
+      grep: /@allWidths/,
+      use: { viewport },
+    })),
+  ],
+});
