@@ -4,6 +4,7 @@ import { MIN_ARTICLE_TEXT_LENGTH } from '@/constants/limits';
 import type { ExtractedArticle } from '@/lib/article/extractionProtocol';
 
 import { assertPageWithinLimits } from './assertPageWithinLimits';
+import { readChapterLinks } from './chapters/readChapterLinks';
 
 /**
  * Returns the article of `document` without altering it, or `null` when it has too little text.
@@ -25,6 +26,6 @@ export function extractArticle(document: Document): ExtractedArticle | null {
     leadImageUrl:
       document.querySelector<HTMLMetaElement>('meta[property="og:image"]')?.content ?? null,
     contentHtml: article.content,
-    chapterLinks: [],
+    chapterLinks: readChapterLinks(document),
   };
 }

@@ -1,0 +1,83 @@
+import type { ChapterLink } from '@/lib/records/article';
+import { getNames, getText } from '@/page-scripts/extraction/text';
+
+import { getPageKey, resolveSiteUrl } from './pageUrls';
+
+const MIN_LINK_COUNT = 2;
+const MIN_NUMBERED_SHARE = 0.5;
+const LABELLED_ANCESTOR_COUNT = 2;
+
+const CONTENTS_NAME =
+  /(?:^|[^a-z])(?:toc|toctree|table.?of.?contents|chapters|chapter.?(?:list|index|select))(?![a-z])/i;
+const CONTENTS_HEADING =
+  /^(?:(?:table of )?contents|chapters|inhalt(?:sverzeichnis)?|sommaire|table des matières|chapitres|[ií]ndice|sumário|cap[ií]tulos|inhoud(?:sopgave)?|spis treści|içindekiler|daftar isi|mục lục|оглавление|содержание|зміст|目[次录錄]|목차|الفهرس|المحتويات|תוכן ה?עניינים):?$/i;
+const NUMBERED_TITLE =
+  /^(?:(?:chapter|ch\.|part|episode|lesson|cap[ií]tulo|chapitre|kapitel|teil|capitolo|parte|partie|hoofdstuk|rozdział|bölüm|bab|chương|глава|часть|розділ|الفصل|פרק) ?(?:\d+|[ivxlc]+\b)|第.{1,6}[章話话回节]|제? ?\d+ ?[화장])/i;
+
+interface Entry {
+  title: string;
+  url: URL;
+}
+
+function isLabelledAsContents(list: Element): boolean {
+  let element: Element | null = list;
+  for (let level = 0; level <= LABELLED_ANCESTOR_COUNT; level++) {
+    if (!element || element.matches('body, main, article')) return false;
+    if (CONTENTS_NAME.test(`${getNames(element)} ${element.getAttribute('role')}`)) return true;
+    if (CONTENTS_HEADING.test(element.getAttribute('aria-label') ?? '')) return true;
+    const heading = element.previousElementSibling;
+    if (heading?.matches('h2, h3, h4, summary') && CONTENTS_HEADING.test(getText(heading))) {
+      return true;
+    }
+    element = element.parentElement;
+  }
+  return false;
+}
+
+/** Returns the site's pages that `items` link to, by page key and in document order. */
+function readEntries(items: Element[]): Map<string, Entry> {
+  const entries = new Map<string, Entry>();
+  for (const item of items) {
+    const reference = item.getAttribute('href') ?? item.getAttribute('value') ?? '';
+    // An option's value may be an id that only the site's script can turn into a URL.
+    if (item.localName === 'option' && !/[/?]|\.html?$/.test(reference)) continue;
+    const url = resolveSiteUrl(reference, item.ownerDocument);
+    const title = getText(item);
+    if (url && title && !entries.has(getPageKey(url))) entries.set(getPageKey(url), { title, url });
+  }
+  return entries;
+}
+
+function readContentsList(list: Element, sequenceKeys: string[]): Entry[] {
+  const items = [...list.querySelectorAll('a[href], option')];
+  if (items.length < MIN_LINK_COUNT) return [];
+  const isLabelled = isLabelledAsContents(list);
+  const numberedCount = items.filter((item) =>
+    NUMBERED_TITLE.test(item.textContent?.trim() ?? '')
+  ).length;
+  const isNumbered = numberedCount >= items.length * MIN_NUMBERED_SHARE;
+  if (!isLabelled && !isNumbered) return [];
+
+  const entries = readEntries(items);
+  // Numbered titles alone may list another work, unless they include this page or a neighbour.
+  const isSameWork = isLabelled || sequenceKeys.some((key) => entries.has(key));
+  return isSameWork && entries.size >= MIN_LINK_COUNT ? [...entries.values()] : [];
+}
+
+/**
+ * Returns the longest list that the page labels as contents or whose titles are numbered chapters.
+ * `sequenceUrls` are the page's own URL and those of its previous and next links.
+ */
+export function findContentsLinks(document: Document, sequenceUrls: URL[]): ChapterLink[] {
+  const sequenceKeys = sequenceUrls.map(getPageKey);
+  let longestEntries: Entry[] = [];
+  let outerList: Element | undefined;
+  for (const list of document.querySelectorAll('nav, ol, ul, dl, select, [role=doc-toc], .toc')) {
+    if (outerList?.contains(list)) continue;
+    if (list.matches('ol, ul, dl')) outerList = list;
+    const entries = readContentsList(list, sequenceKeys);
+    if (entries.length > 0) outerList = list;
+    if (entries.length > longestEntries.length) longestEntries = entries;
+  }
+  return longestEntries.map(({ title, url }) => ({ title, url: url.href, relation: 'chapter' }));
+}
