@@ -1,12 +1,17 @@
 import type { CoreServices } from '@/lib/services/CoreServices';
 
+import { createArticleDeletionStore } from './articleDeletionStore';
+import { createArticleEditorStore } from './articleEditorStore';
+import { createArticleSearchStore } from './articleSearchStore';
 import { createCollections } from './collections';
+import { createFolderEditorStore } from './folderEditorStore';
 import { createImagesStore } from './imagesStore';
 import { createLibraryStore } from './libraryStore';
 import { createNavigationStore } from './navigationStore';
 import { createNetworkStore } from './networkStore';
 import { createPreferencesStore } from './preferencesStore';
 import { createReadingPositionsStore } from './readingPositionsStore';
+import { createSearchIndexStore } from './searchIndexStore';
 import type { StoreContext } from './StoreContext';
 import { createToastStore } from './toastStore';
 
@@ -23,13 +28,19 @@ export function createStores(services: CoreServices) {
   const images = createImagesStore(context);
   const library = createLibraryStore(context, images);
   const readingPositions = createReadingPositionsStore(context);
+  const searchIndex = createSearchIndexStore(context);
 
   return {
     ...sharedStores,
+    articleDeletion: createArticleDeletionStore(context, library, readingPositions),
+    articleEditor: createArticleEditorStore(context),
+    articleSearch: createArticleSearchStore(context, searchIndex),
+    folderEditor: createFolderEditorStore(context),
     images,
     library,
     navigation: createNavigationStore(),
     readingPositions,
+    searchIndex,
   };
 }
 

@@ -5,6 +5,12 @@ export async function loadStartupData(stores: Stores): Promise<void> {
   await stores.preferences.getState().loadPreferences();
 }
 
+/** Brings what is derived from the articles up to date, whichever store has changed them. */
+function updateDerivedData(stores: Stores) {
+  void stores.articleDeletion.getState().purgeDeletedArticles();
+  void stores.searchIndex.getState().updateIndex();
+}
+
 /** Loads the collections and resumes background work. Runs once Home is on screen. */
 export async function startBackgroundWork(stores: Stores): Promise<void> {
   await Promise.all([
@@ -15,6 +21,9 @@ export async function startBackgroundWork(stores: Stores): Promise<void> {
     stores.readingPositions.getState().loadPositions(),
     stores.images.getState().loadPendingArticles(),
   ]);
+
+  stores.articles.subscribe(() => updateDerivedData(stores));
+  updateDerivedData(stores);
 
   stores.network.subscribe(() => void stores.images.getState().downloadImages());
   void stores.images.getState().downloadImages();

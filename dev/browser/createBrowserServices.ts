@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 
 import { createPersistentStorage, createTemporaryStorage } from './createBrowserStorage';
 import { createFrameWebView } from './createFrameWebView';
+import { createPreviewSearchIndex } from './createPreviewSearchIndex';
 import { convertToLocalUrl } from './siteUrls';
 
 /** Returns the browser preview's services. docs/testing.md lists the query parameters. */
@@ -29,6 +30,7 @@ export async function createBrowserServices(): Promise<Services> {
     crypto: expoCrypto,
     httpClient: createHttpClient(fetchSampleFile),
     networkStatus,
+    searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
     WebView: createFrameWebView(networkStatus.isOnline),
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);

@@ -6,6 +6,7 @@ import { createFakeHttpClient } from './createFakeHttpClient';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage';
+import { createMemorySearchIndex } from './createMemorySearchIndex';
 
 /** Returns in-memory services for tests and benchmarks, which run on Node. */
 export function createFakeCoreServices() {
@@ -19,6 +20,7 @@ export function createFakeCoreServices() {
     httpClient: createFakeHttpClient(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
+    searchIndex: createMemorySearchIndex(),
   } satisfies CoreServices;
 }
 

@@ -3,6 +3,7 @@ import type { FileSystem } from './FileSystem';
 import type { HttpClient } from './HttpClient';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
+import type { SearchIndex } from './SearchIndex';
 
 /** The services that are not React components. Stores are created from these. */
 export interface CoreServices {
@@ -13,4 +14,5 @@ export interface CoreServices {
   httpClient: HttpClient;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
+  searchIndex: SearchIndex;
 }

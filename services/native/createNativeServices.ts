@@ -6,6 +6,7 @@ import { createHttpClient } from '@/services/createHttpClient';
 import type { Services } from '@/services/Services';
 
 import { createExpoFileSystem } from './createExpoFileSystem';
+import { createExpoSearchIndex } from './createExpoSearchIndex';
 import { createNetInfoStatus } from './createNetInfoStatus';
 import { expoCrypto } from './expoCrypto';
 
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
     httpClient: createHttpClient(fetch),
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
+    searchIndex: createExpoSearchIndex(Paths.cache),
     WebView,
   };
 }
