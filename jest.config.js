@@ -24,6 +24,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'Node',
+      // This package ships only as an ES module.
+      transformIgnorePatterns: ['/node_modules/(?!approx-string-match/)'],
       testMatch: ['<rootDir>/{constants,lib,plugins,store}/**/__tests__/*.test.ts'],
     },
     createPlatformProject('ios'),

@@ -1,3 +1,4 @@
+import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import type { Services } from '@/services/Services';
 
@@ -5,5 +6,6 @@ import type { Services } from '@/services/Services';
 export function createPhoneServices(): Services {
   return {
     ...createNativeServices(),
+    summarizer: createFakeSummarizer(),
   };
 }

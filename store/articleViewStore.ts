@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ArticleHeading, ReaderCommand, ReaderEvent } from '@/lib/reader/readerProtocol';
+import type { PassageAnchor } from '@/lib/records/note';
 
 type EventListener = (event: ReaderEvent) => void;
 
@@ -10,9 +11,11 @@ interface ArticleViewState {
   headings: ArticleHeading[];
   position: { textOffset: number; progress: number } | null;
   areControlsVisible: boolean;
+  selection: PassageAnchor | null;
 
   attachWebView(webView: { postMessage(data: string): void } | null): void;
   sendCommand(command: ReaderCommand): void;
+  clearSelection(): void;
   dispatchEvent(event: ReaderEvent): void;
   /** Returns the function that removes the listener. */
   addEventListener(listener: EventListener): () => void;
@@ -28,6 +31,7 @@ export function createArticleViewStore() {
     headings: [],
     position: null,
     areControlsVisible: true,
+    selection: null,
 
     attachWebView(handle) {
       webView = handle;
@@ -35,11 +39,18 @@ export function createArticleViewStore() {
 
     sendCommand: (command) => webView?.postMessage(JSON.stringify(command)),
 
+    clearSelection() {
+      get().sendCommand({ type: 'clearSelection' });
+      set({ selection: null });
+    },
+
     dispatchEvent(event) {
       if (event.type === 'ready') {
         set({ loadCount: get().loadCount + 1, headings: event.headings, areControlsVisible: true });
       } else if (event.type === 'position') {
         set({ position: { textOffset: event.textOffset, progress: event.progress } });
+      } else if (event.type === 'selection') {
+        set({ selection: event.anchor });
       } else if (event.type === 'controlsVisibility') {
         set({ areControlsVisible: event.isVisible });
       }

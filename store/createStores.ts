@@ -9,6 +9,7 @@ import { createImagesStore } from './imagesStore';
 import { createLibraryStore } from './libraryStore';
 import { createNavigationStore } from './navigationStore';
 import { createNetworkStore } from './networkStore';
+import { createNotebookStore } from './notebookStore';
 import { createPreferencesStore } from './preferencesStore';
 import { createReadingPositionsStore } from './readingPositionsStore';
 import { createSearchIndexStore } from './searchIndexStore';
@@ -39,6 +40,7 @@ export function createStores(services: CoreServices) {
     images,
     library,
     navigation: createNavigationStore(),
+    notebook: createNotebookStore(context),
     readingPositions,
     searchIndex,
   };

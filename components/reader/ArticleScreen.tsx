@@ -1,42 +1,37 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { SavedSummaries } from '@/components/summary/SavedSummaries';
 import { useLayout } from '@/hooks/useLayout';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useReaderEvent } from '@/hooks/useReaderEvent';
 import { parseArticleHtml } from '@/lib/article/parseArticleHtml';
-import { createMemoryImageCache } from '@/lib/images/imageCache';
 import { selectFindQuery } from '@/lib/reader/selectFindQuery';
-import type { ArticleContent } from '@/lib/records/article';
-import { createArticleViewStore } from '@/store/articleViewStore';
 
 import { ArticlePanes } from './ArticlePanes';
 import { ArticleWebView } from './ArticleWebView';
-import { ChapterBar } from './chapters/ChapterBar';
-import { ChaptersSheet } from './chapters/ChaptersSheet';
 import { FindBar } from './FindBar';
 import { ArticleImages } from './images/ArticleImages';
-import { PreviewBar } from './PreviewBar';
+import { ReaderFooter } from './ReaderFooter';
 import { ReaderFrame } from './ReaderFrame';
 import { ReaderHeader } from './ReaderHeader';
-import { ReaderMenu } from './ReaderMenu';
+import { ReaderSheets, type ReaderSheet } from './ReaderSheets';
 import { ReaderToolbar, type ViewMode } from './ReaderToolbar';
 import { ReadingProgressLine } from './ReadingProgressLine';
-import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
 import { SlidingEdge } from './SlidingEdge';
+import { useHighlights } from './useHighlights';
 import type { ReaderHistory } from './useReaderHistory';
 import { useReadingPosition } from './useReadingPosition';
 
 interface Props {
-  content: ArticleContent;
   history: ReaderHistory;
   isEmbedded: boolean;
 }
 
-/** Composes a loaded article with its controls and sheets. */
-export function ArticleScreen({ content, history, isEmbedded }: Props) {
-  const { articleId = null, focus } = history.target.kind === 'saved' ? history.target : {};
-  const [viewStore] = useState(createArticleViewStore);
-  const [previewCache] = useState(createMemoryImageCache);
+/** Composes the open article with its controls and sheets. */
+export function ArticleScreen({ history, isEmbedded }: Props) {
+  const { articleId, content, viewStore } = useOpenArticle();
+  const focus = history.target.kind === 'saved' ? history.target.focus : undefined;
   const initialTextOffset = useReadingPosition(viewStore, articleId);
   const areControlsVisible = useStore(viewStore, (state) => state.areControlsVisible);
 
@@ -47,8 +42,7 @@ export function ArticleScreen({ content, history, isEmbedded }: Props) {
   const [selectedViewMode, setViewMode] = useState<ViewMode>('converted');
   const viewMode = viewModes.includes(selectedViewMode) ? selectedViewMode : 'converted';
 
-  const [openSheet, setOpenSheet] = useState<'settings' | 'menu' | 'chapters' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [sheet, setSheet] = useState<ReaderSheet | null>(null);
   const [findQuery, setFindQuery] = useState(() =>
     focus?.kind === 'search'
       ? selectFindQuery(parseArticleHtml(content.body.contentHtml).text, focus.query)
@@ -56,6 +50,9 @@ export function ArticleScreen({ content, history, isEmbedded }: Props) {
   );
 
   useReaderEvent(viewStore, 'linkPress', ({ url }) => history.openLink(url));
+  useHighlights(focus?.kind === 'note' ? focus.noteId : undefined, (note) =>
+    setSheet({ kind: 'note', note })
+  );
 
   function startFind() {
     if (viewMode === 'raw') setViewMode('converted');
@@ -83,8 +80,8 @@ export function ArticleScreen({ content, history, isEmbedded }: Props) {
                 viewModes={viewModes}
                 viewMode={viewMode}
                 onViewModeChange={setViewMode}
-                onOpenSettings={() => setOpenSheet('settings')}
-                onOpenMenu={() => setOpenSheet('menu')}
+                onOpenSettings={() => setSheet({ kind: 'settings' })}
+                onOpenMenu={() => setSheet({ kind: 'menu' })}
               />
             ) : (
               <FindBar
@@ -97,44 +94,12 @@ export function ArticleScreen({ content, history, isEmbedded }: Props) {
           </ReaderHeader>
         </SlidingEdge>
 
-        <SlidingEdge edge="bottom" isVisible={areControlsVisible}>
-          {viewMode !== 'raw' && (
-            <ChapterBar
-              chapterLinks={content.body.chapterLinks}
-              onOpenChapter={history.openChapter}
-              onOpenContents={() => setOpenSheet('chapters')}
-            />
-          )}
-          {!articleId && (
-            <PreviewBar
-              content={content}
-              previewCache={previewCache}
-              onSaved={history.markSaved}
-              onDiscard={history.goBack}
-            />
-          )}
-        </SlidingEdge>
+        <ReaderFooter history={history} isRawOnly={viewMode === 'raw'} onOpenSheet={setSheet} />
       </ReaderFrame>
 
-      <ArticleImages viewStore={viewStore} articleId={articleId} previewCache={previewCache} />
-      {openSheet === 'settings' && <ReaderSettingsSheet onClose={closeSheet} />}
-      {openSheet === 'chapters' && (
-        <ChaptersSheet
-          content={content}
-          viewStore={viewStore}
-          onOpenChapter={history.openChapter}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'menu' && (
-        <ReaderMenu
-          content={content}
-          viewStore={viewStore}
-          onFind={startFind}
-          onOpenContents={() => setOpenSheet('chapters')}
-          onClose={closeSheet}
-        />
-      )}
+      <ArticleImages />
+      <SavedSummaries />
+      <ReaderSheets sheet={sheet} history={history} onSheetChange={setSheet} onFind={startFind} />
     </>
   );
 }

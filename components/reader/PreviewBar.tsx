@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,34 +7,22 @@ import { SPACING } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { readerStrings } from '@/constants/strings/reader';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useAppStore } from '@/hooks/useStores';
-import type { ImageCache } from '@/lib/images/imageCache';
-import type { ArticleContent } from '@/lib/records/article';
 
 import { useArticleSaver } from './useArticleSaver';
 
-interface Props {
-  content: ArticleContent;
-  previewCache: ImageCache;
-  onSaved(articleId: string): void;
-  onDiscard(): void;
-}
-
 const strings = readerStrings.preview;
 
-export function PreviewBar({ content, previewCache, onSaved, onDiscard }: Props) {
+export function PreviewBar({ onDiscard }: { onDiscard(): void }) {
+  const { content, previewCache, markSaved } = useOpenArticle();
   const hasSavedCopy = useAppStore(
     'articles',
     (state) => state.getRecord(content.metadata.id) !== undefined
   );
-  const [isSaving, setIsSaving] = useState(false);
-  const { saveContent, replaceDialog } = useArticleSaver({ previewCache, onSaved });
-
-  async function savePreview() {
-    setIsSaving(true);
-    await saveContent(content);
-    setIsSaving(false);
-  }
+  const { saveContent, replaceDialog } = useArticleSaver({ previewCache, onSaved: markSaved });
+  const [savePreview, isSaving] = useExclusiveAction(() => saveContent(content));
 
   return (
     <FloatingBar style={styles.bar}>

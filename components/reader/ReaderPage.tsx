@@ -1,5 +1,9 @@
 import { useState } from 'react';
 
+import { OpenArticleContext } from '@/hooks/useOpenArticle';
+import { createMemoryImageCache } from '@/lib/images/imageCache';
+import { createArticleViewStore } from '@/store/articleViewStore';
+
 import { ArticleScreen } from './ArticleScreen';
 import { LinkLoader } from './LinkLoader';
 import { ReaderFrame } from './ReaderFrame';
@@ -14,20 +18,25 @@ interface Props {
 
 /** Loads the content of the history's current target, then shows it. */
 export function ReaderPage({ history, isEmbedded }: Props) {
-  const { target } = history;
+  const { target, markSaved } = history;
   const [content, setContent] = useState(target.kind === 'preview' ? target.content : null);
+  const [viewStore] = useState(createArticleViewStore);
+  const [previewCache] = useState(createMemoryImageCache);
+  const articleId = target.kind === 'saved' ? target.articleId : null;
 
-  if (content) return <ArticleScreen content={content} history={history} isEmbedded={isEmbedded} />;
+  if (content) {
+    return (
+      <OpenArticleContext value={{ articleId, content, markSaved, previewCache, viewStore }}>
+        <ArticleScreen history={history} isEmbedded={isEmbedded} />
+      </OpenArticleContext>
+    );
+  }
 
   const loadLink = (url: string) => history.replaceTarget({ kind: 'link', url });
   return (
     <ReaderFrame isEmbedded={isEmbedded}>
-      {target.kind === 'saved' && (
-        <SavedArticleLoader
-          articleId={target.articleId}
-          onLoad={setContent}
-          onConvertAgain={loadLink}
-        />
+      {articleId && (
+        <SavedArticleLoader articleId={articleId} onLoad={setContent} onConvertAgain={loadLink} />
       )}
       {target.kind === 'link' && (
         <LinkLoader url={target.url} onLoad={setContent} onRetry={() => loadLink(target.url)} />

@@ -9,7 +9,7 @@ import type { ArticleContent } from '@/lib/records/article';
 
 interface Options {
   previewCache?: ImageCache;
-  onSaved(articleId: string): void;
+  onSaved(articleId: string): void | Promise<void>;
   /** Called after the failure has been reported to the user. */
   onFailed?(content: ArticleContent): void;
 }
@@ -23,7 +23,7 @@ export function useArticleSaver({ previewCache, onSaved, onFailed }: Options) {
     const article = await library.getState().saveArticle(content, { previewCache });
     if (!article) return onFailed?.(content);
     toast.getState().showToast({ message: successMessage, tone: 'success' });
-    onSaved(article.id);
+    await onSaved(article.id);
   }
 
   async function saveContent(content: ArticleContent) {

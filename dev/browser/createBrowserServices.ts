@@ -1,4 +1,5 @@
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
+import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
 import { writeSampleLibrary } from '@/dev/samples/writeSampleLibrary';
 import { createHttpClient } from '@/services/createHttpClient';
 import { expoCrypto } from '@/services/native/expoCrypto';
@@ -30,7 +31,11 @@ export async function createBrowserServices(): Promise<Services> {
     crypto: expoCrypto,
     httpClient: createHttpClient(fetchSampleFile),
     networkStatus,
+<<<<<<< Updated upstream
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
+=======
+    summarizer: createFakeSummarizer(parameters.get('summarizer')),
+>>>>>>> Stashed changes
     WebView: createFrameWebView(networkStatus.isOnline),
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);

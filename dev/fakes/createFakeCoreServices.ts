@@ -4,6 +4,7 @@ import type { CoreServices } from '@/lib/services/CoreServices';
 
 import { createFakeHttpClient } from './createFakeHttpClient';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
+import { createFakeSummarizer } from './createFakeSummarizer';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage';
 import { createMemorySearchIndex } from './createMemorySearchIndex';
@@ -20,7 +21,11 @@ export function createFakeCoreServices() {
     httpClient: createFakeHttpClient(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
+<<<<<<< Updated upstream
     searchIndex: createMemorySearchIndex(),
+=======
+    summarizer: createFakeSummarizer(),
+>>>>>>> Stashed changes
   } satisfies CoreServices;
 }
 

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
 
+import { passageAnchorSchema, type PassageAnchor } from '@/lib/records/note';
+
+export interface Highlight {
+  noteId: string;
+  anchor: PassageAnchor;
+}
+
 /** The look of the Reader's document. Changing it needs no reload. */
 export interface ReaderStyle {
   /** Declarations for the root element. */
@@ -15,6 +22,10 @@ export type ReaderCommand =
   | { type: 'showImageFailure'; url: string; message: string }
   | { type: 'retryImages' }
   | { type: 'scrollToOffset'; textOffset: number }
+  | { type: 'setHighlights'; highlights: Highlight[] }
+  | { type: 'scrollToHighlight'; noteId: string }
+  | { type: 'setSummaries'; summaries: { id: string; text: string }[] }
+  | { type: 'clearSelection' }
   | { type: 'find'; query: string }
   | { type: 'stepMatch'; step: 1 | -1 };
 
@@ -29,6 +40,10 @@ export const readerEventSchema = v.variant('type', [
   v.object({ type: v.literal('imageRequest'), url: v.string() }),
   v.object({ type: v.literal('imagePress'), url: v.string(), alt: v.string() }),
   v.object({ type: v.literal('linkPress'), url: v.string() }),
+  v.object({ type: v.literal('selection'), anchor: v.nullable(passageAnchorSchema) }),
+  v.object({ type: v.literal('highlightPress'), noteId: v.string() }),
+  v.object({ type: v.literal('highlightNotFound') }),
+  v.object({ type: v.literal('summaryPress'), summaryId: v.string() }),
   v.object({ type: v.literal('findResult'), matchCount: v.number(), matchIndex: v.number() }),
 ]);
 export type ReaderEvent = v.InferOutput<typeof readerEventSchema>;

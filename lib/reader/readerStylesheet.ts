@@ -47,7 +47,22 @@ img[hidden] { display: none; }
 }
 .footnote-popover > :last-child { margin-bottom: 0; }
 
+.summary-card {
+  width: 100%;
+  margin-bottom: 1.3em;
+  padding: 0.9em 1.1em;
+  border: 0;
+  border-radius: 12px;
+  background: var(--muted-color);
+  color: inherit;
+  font: 0.86em / 1.45 Nunito, system-ui, sans-serif;
+  text-align: start;
+  cursor: pointer;
+}
+.summary-card span { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3; overflow: hidden; }
+
 mark { border-radius: 2px; background: var(--highlight-color); color: inherit; }
+mark.highlight { cursor: pointer; }
 mark.match { background: #ffe36e; color: #1b2432; }
 mark.current-match { background: #ff9f43; color: #1b2432; }
 `;

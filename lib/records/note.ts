@@ -8,8 +8,8 @@ import { liveRecordEntries } from './record';
 const noteTextSchema = v.pipe(v.string(), v.maxLength(MAX_NOTE_TEXT_LENGTH));
 
 /** Locates a passage in an article's text: by its words, their context and their offset. */
-const passageAnchorSchema = v.object({
-  passage: noteTextSchema,
+export const passageAnchorSchema = v.object({
+  passage: v.string(),
   prefix: noteTextSchema,
   suffix: noteTextSchema,
   startOffset: v.number(),
@@ -19,6 +19,7 @@ export type PassageAnchor = v.InferOutput<typeof passageAnchorSchema>;
 export const noteSchema = v.object({
   ...liveRecordEntries,
   ...passageAnchorSchema.entries,
+  passage: noteTextSchema,
   articleId: v.nullable(idSchema),
   sourceUrl: httpUrlSchema,
   sourceTitle: titleSchema,

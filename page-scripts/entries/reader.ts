@@ -3,10 +3,13 @@ import { trackControlsVisibility } from '@/page-scripts/reader/controlsVisibilit
 import { createFindController } from '@/page-scripts/reader/find';
 import { closeFootnote } from '@/page-scripts/reader/footnotes';
 import { listHeadings } from '@/page-scripts/reader/headings';
+import { createHighlightController, HIGHLIGHT_CLASS } from '@/page-scripts/reader/highlights';
 import { createImageController, LARGE_IMAGE_CLASS } from '@/page-scripts/reader/images';
 import { createLinkHandler } from '@/page-scripts/reader/links';
 import { postEvent } from '@/page-scripts/reader/postEvent';
 import { createScrollAnchor } from '@/page-scripts/reader/scrollAnchor';
+import { trackSelection } from '@/page-scripts/reader/selection';
+import { showSummaries } from '@/page-scripts/reader/summaries';
 import { makeTablesScrollable } from '@/page-scripts/reader/tables';
 import { TextIndex } from '@/page-scripts/reader/TextIndex';
 
@@ -21,18 +24,24 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
   const images = createImageController(article);
   const find = createFindController(index, scrollAnchor);
   const followLink = createLinkHandler(articleUrl, index, scrollAnchor);
+  const highlights = createHighlightController(index, scrollAnchor);
   const toggleControls = trackControlsVisibility();
+  trackSelection(index);
 
   function handleClick(event: MouseEvent) {
     const target = event.target as Element;
     const link = target.closest('a[href]');
     const hadOpenFootnote = closeFootnote();
+    const noteId = target.closest<HTMLElement>(`.${HIGHLIGHT_CLASS}`)?.dataset.key;
+    // A mouse drag that selects text also ends in a click.
+    const isPlainTap = !hadOpenFootnote && getSelection()?.isCollapsed;
     if (link) event.preventDefault();
 
     if (target instanceof HTMLImageElement && target.classList.contains(LARGE_IMAGE_CLASS)) {
       postEvent({ type: 'imagePress', url: target.dataset.src ?? target.src, alt: target.alt });
     } else if (link) followLink(link);
-    else if (!hadOpenFootnote && getSelection()?.isCollapsed) toggleControls();
+    else if (isPlainTap && noteId) postEvent({ type: 'highlightPress', noteId });
+    else if (isPlainTap) toggleControls();
   }
 
   function runCommand(command: ReaderCommand) {
@@ -49,6 +58,14 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
         return images.retryImages();
       case 'scrollToOffset':
         return scrollAnchor.scrollToOffset(command.textOffset);
+      case 'setHighlights':
+        return highlights.setHighlights(command.highlights);
+      case 'scrollToHighlight':
+        return highlights.scrollToHighlight(command.noteId);
+      case 'setSummaries':
+        return showSummaries(article, command.summaries);
+      case 'clearSelection':
+        return getSelection()?.removeAllRanges();
       case 'find':
         return find.findText(command.query);
       case 'stepMatch':

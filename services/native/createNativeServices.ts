@@ -5,6 +5,7 @@ import { WebView } from 'react-native-webview';
 import { createHttpClient } from '@/services/createHttpClient';
 import type { Services } from '@/services/Services';
 
+import { createAppleSummarizer } from './createAppleSummarizer';
 import { createExpoFileSystem } from './createExpoFileSystem';
 import { createExpoSearchIndex } from './createExpoSearchIndex';
 import { createNetInfoStatus } from './createNetInfoStatus';
@@ -18,7 +19,11 @@ export function createNativeServices(): Services {
     httpClient: createHttpClient(fetch),
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
+<<<<<<< Updated upstream
     searchIndex: createExpoSearchIndex(Paths.cache),
+=======
+    summarizer: createAppleSummarizer(),
+>>>>>>> Stashed changes
     WebView,
   };
 }

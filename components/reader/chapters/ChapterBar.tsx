@@ -3,17 +3,18 @@ import { StyleSheet } from 'react-native';
 import { BarButton } from '@/components/reader/BarButton';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { readerStrings } from '@/constants/strings/reader';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import type { ChapterLink } from '@/lib/records/article';
 
 interface Props {
-  chapterLinks: ChapterLink[];
   onOpenChapter(url: string): void;
   onOpenContents(): void;
 }
 
 const strings = readerStrings.chapters;
 
-export function ChapterBar({ chapterLinks, onOpenChapter, onOpenContents }: Props) {
+export function ChapterBar({ onOpenChapter, onOpenContents }: Props) {
+  const { chapterLinks } = useOpenArticle().content.body;
   if (chapterLinks.length === 0) return null;
 
   function createPressHandler(relation: ChapterLink['relation']) {

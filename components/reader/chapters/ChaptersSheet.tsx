@@ -6,10 +6,9 @@ import { useStore } from 'zustand';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { readerStrings } from '@/constants/strings/reader';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useOverlay } from '@/hooks/useOverlay';
 import { listContentsRows, type ContentsRow } from '@/lib/reader/listContentsRows';
-import type { ArticleContent } from '@/lib/records/article';
-import type { ArticleViewStore } from '@/store/articleViewStore';
 
 import { ContentsListRow } from './ContentsListRow';
 
@@ -18,13 +17,12 @@ const MAX_WINDOW_FRACTION = 0.6;
 const CONTEXT_ROW_COUNT = 3;
 
 interface Props {
-  content: ArticleContent;
-  viewStore: ArticleViewStore;
   onOpenChapter(url: string): void;
   onClose(): void;
 }
 
-export function ChaptersSheet({ content, viewStore, onOpenChapter, onClose }: Props) {
+export function ChaptersSheet({ onOpenChapter, onClose }: Props) {
+  const { content, viewStore } = useOpenArticle();
   const overlay = useOverlay(onClose);
   const headings = useStore(viewStore, (state) => state.headings);
   const rows = useMemo(() => listContentsRows(content, headings), [content, headings]);

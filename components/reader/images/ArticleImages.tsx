@@ -1,25 +1,18 @@
 import { useEffect, useState } from 'react';
 
 import { readerStrings } from '@/constants/strings/reader';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useReaderEvent } from '@/hooks/useReaderEvent';
 import { useStores } from '@/hooks/useStores';
 import { createDataUri } from '@/lib/images/articleImage';
-import type { ImageCache } from '@/lib/images/imageCache';
 import { createImageLoader } from '@/lib/images/imageLoader';
 import { useServices } from '@/services/ServicesContext';
-import type { ArticleViewStore } from '@/store/articleViewStore';
 
 import { ImageViewer } from './ImageViewer';
 
-interface Props {
-  viewStore: ArticleViewStore;
-  /** `null` for a preview, whose images are held in `previewCache`. */
-  articleId: string | null;
-  previewCache: ImageCache;
-}
-
 /** Answers the document's image requests, and shows a tapped image full screen. */
-export function ArticleImages({ viewStore, articleId, previewCache }: Props) {
+export function ArticleImages() {
+  const { viewStore, articleId, previewCache } = useOpenArticle();
   const { httpClient } = useServices();
   const { images, network } = useStores();
   const { sendCommand } = viewStore.getState();

@@ -1,0 +1,41 @@
+import { NoteSheet } from '@/components/notebook/NoteSheet';
+import { SummarySheet } from '@/components/summary/SummarySheet';
+import type { NoteDraft } from '@/store/notebookStore';
+
+import { ChaptersSheet } from './chapters/ChaptersSheet';
+import { ReaderMenu } from './ReaderMenu';
+import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
+import type { ReaderHistory } from './useReaderHistory';
+
+export type ReaderSheet =
+  | { kind: 'settings' | 'menu' | 'chapters' }
+  | { kind: 'note'; note: NoteDraft }
+  | { kind: 'summary'; inputText: string };
+
+interface Props {
+  sheet: ReaderSheet | null;
+  history: ReaderHistory;
+  onSheetChange(sheet: ReaderSheet | null): void;
+  onFind(): void;
+}
+
+/** Renders the Reader's open sheet, if any. */
+export function ReaderSheets({ sheet, history, onSheetChange, onFind }: Props) {
+  const closeSheet = () => onSheetChange(null);
+
+  return (
+    <>
+      {sheet?.kind === 'settings' && <ReaderSettingsSheet onClose={closeSheet} />}
+      {sheet?.kind === 'menu' && (
+        <ReaderMenu onFind={onFind} onOpenSheet={onSheetChange} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'chapters' && (
+        <ChaptersSheet onOpenChapter={history.openChapter} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'note' && <NoteSheet note={sheet.note} onClose={closeSheet} />}
+      {sheet?.kind === 'summary' && (
+        <SummarySheet inputText={sheet.inputText} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
