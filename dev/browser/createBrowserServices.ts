@@ -31,11 +31,8 @@ export async function createBrowserServices(): Promise<Services> {
     crypto: expoCrypto,
     httpClient: createHttpClient(fetchSampleFile),
     networkStatus,
-<<<<<<< Updated upstream
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
-=======
     summarizer: createFakeSummarizer(parameters.get('summarizer')),
->>>>>>> Stashed changes
     WebView: createFrameWebView(networkStatus.isOnline),
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);

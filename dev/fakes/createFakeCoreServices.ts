@@ -21,11 +21,8 @@ export function createFakeCoreServices() {
     httpClient: createFakeHttpClient(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
-<<<<<<< Updated upstream
     searchIndex: createMemorySearchIndex(),
-=======
     summarizer: createFakeSummarizer(),
->>>>>>> Stashed changes
   } satisfies CoreServices;
 }
 

@@ -3,11 +3,8 @@ import type { FileSystem } from './FileSystem';
 import type { HttpClient } from './HttpClient';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
-<<<<<<< Updated upstream
 import type { SearchIndex } from './SearchIndex';
-=======
 import type { Summarizer } from './Summarizer';
->>>>>>> Stashed changes
 
 /** The services that are not React components. Stores are created from these. */
 export interface CoreServices {
@@ -18,9 +15,6 @@ export interface CoreServices {
   httpClient: HttpClient;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
-<<<<<<< Updated upstream
   searchIndex: SearchIndex;
-=======
   summarizer: Summarizer;
->>>>>>> Stashed changes
 }

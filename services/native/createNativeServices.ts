@@ -19,11 +19,8 @@ export function createNativeServices(): Services {
     httpClient: createHttpClient(fetch),
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
-<<<<<<< Updated upstream
     searchIndex: createExpoSearchIndex(Paths.cache),
-=======
     summarizer: createAppleSummarizer(),
->>>>>>> Stashed changes
     WebView,
   };
 }
