@@ -11,12 +11,14 @@ import { parseArticleHtml } from '@/lib/article/parseArticleHtml';
 import type { ReaderSheet } from './ReaderSheets';
 
 interface Props {
+  /** The actions on a saved article, which end the menu. */
+  libraryItems: MenuItem[];
   onFind(): void;
   onOpenSheet(sheet: ReaderSheet): void;
   onClose(): void;
 }
 
-export function ReaderMenu({ onFind, onOpenSheet, onClose }: Props) {
+export function ReaderMenu({ libraryItems, onFind, onOpenSheet, onClose }: Props) {
   const { content, viewStore } = useOpenArticle();
   const { metadata, body } = content;
   const { openBrowser } = useAppNavigation();
@@ -52,7 +54,7 @@ export function ReaderMenu({ onFind, onOpenSheet, onClose }: Props) {
     <MenuSheet
       title={metadata.title}
       subtitle={metadata.siteName}
-      items={items}
+      items={[...items, ...libraryItems]}
       onClose={onClose}
     />
   );

@@ -1,5 +1,7 @@
+import { useArticleActions } from '@/components/library/useArticleActions';
 import { NoteSheet } from '@/components/notebook/NoteSheet';
 import { SummarySheet } from '@/components/summary/SummarySheet';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import type { NoteDraft } from '@/store/notebookStore';
 
 import { ChaptersSheet } from './chapters/ChaptersSheet';
@@ -21,13 +23,20 @@ interface Props {
 
 /** Renders the Reader's open sheet, if any. */
 export function ReaderSheets({ sheet, history, onSheetChange, onFind }: Props) {
+  const { articleId } = useOpenArticle();
+  const { getMenuItems, overlays } = useArticleActions({ onDeleted: history.goBack });
   const closeSheet = () => onSheetChange(null);
 
   return (
     <>
       {sheet?.kind === 'settings' && <ReaderSettingsSheet onClose={closeSheet} />}
       {sheet?.kind === 'menu' && (
-        <ReaderMenu onFind={onFind} onOpenSheet={onSheetChange} onClose={closeSheet} />
+        <ReaderMenu
+          libraryItems={articleId ? getMenuItems(articleId) : []}
+          onFind={onFind}
+          onOpenSheet={onSheetChange}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.kind === 'chapters' && (
         <ChaptersSheet onOpenChapter={history.openChapter} onClose={closeSheet} />
@@ -36,6 +45,7 @@ export function ReaderSheets({ sheet, history, onSheetChange, onFind }: Props) {
       {sheet?.kind === 'summary' && (
         <SummarySheet inputText={sheet.inputText} onClose={closeSheet} />
       )}
+      {overlays}
     </>
   );
 }
