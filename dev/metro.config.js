@@ -3,5 +3,7 @@ const { dirname } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
+// The preview never runs expo-sqlite, but Metro still resolves its imports.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;
