@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useIncognitoProtection } from '@/components/browser/useIncognitoProtection';
 import { RootStack } from '@/components/ui/RootStack';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
@@ -20,6 +21,7 @@ export default function RootLayout() {
   const stores = useStores();
   const [isDataLoaded, setIsDataLoaded] = useState(false);
   const isReady = useAppFonts() && isDataLoaded;
+  useIncognitoProtection();
   useToastLifecycle();
 
   useEffect(() => {

@@ -17,6 +17,7 @@ export const MAX_SEARCH_QUERY_LENGTH = 200;
 export const MAX_NOTE_TEXT_LENGTH = 5_000;
 export const MAX_SUMMARY_INPUT_LENGTH = 20_000;
 
+export const MAX_FAVORITE_COUNT = 1_000;
 export const MAX_VISIT_COUNT = 1_000;
 export const MAX_PLAYBACK_POSITION_COUNT = 1_000;
 export const MAX_READING_POSITION_COUNT = 10_000;

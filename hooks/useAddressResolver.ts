@@ -18,6 +18,7 @@ export function useAddressResolver(): (text: string) => string | null {
     }
     if (input.kind === 'url') return input.url;
     const { queryUrl } = SEARCH_ENGINES[preferences.getState().searchEngine];
-    return queryUrl + encodeURIComponent(input.query);
+    // encodeURIComponent throws on an unpaired surrogate.
+    return queryUrl + encodeURIComponent(input.query.replace(/\p{Cs}/gu, '\uFFFD'));
   };
 }

@@ -4,8 +4,10 @@ import { createArticleDeletionStore } from './articleDeletionStore';
 import { createArticleEditorStore } from './articleEditorStore';
 import { createArticleSearchStore } from './articleSearchStore';
 import { createCollections } from './collections';
+import { createFavoritesStore } from './favoritesStore';
 import { createFolderEditorStore } from './folderEditorStore';
 import { createImagesStore } from './imagesStore';
+import { createIncognitoStore } from './incognitoStore';
 import { createLibraryStore } from './libraryStore';
 import { createNavigationStore } from './navigationStore';
 import { createNetworkStore } from './networkStore';
@@ -15,6 +17,7 @@ import { createReadingPositionsStore } from './readingPositionsStore';
 import { createSearchIndexStore } from './searchIndexStore';
 import type { StoreContext } from './StoreContext';
 import { createToastStore } from './toastStore';
+import { createVisitsStore } from './visitsStore';
 
 export function createStores(services: CoreServices) {
   const toast = createToastStore();
@@ -28,6 +31,7 @@ export function createStores(services: CoreServices) {
 
   const images = createImagesStore(context);
   const library = createLibraryStore(context, images);
+  const navigation = createNavigationStore();
   const readingPositions = createReadingPositionsStore(context);
   const searchIndex = createSearchIndexStore(context);
 
@@ -36,13 +40,16 @@ export function createStores(services: CoreServices) {
     articleDeletion: createArticleDeletionStore(context, library, readingPositions),
     articleEditor: createArticleEditorStore(context),
     articleSearch: createArticleSearchStore(context, searchIndex),
+    favorites: createFavoritesStore(context),
     folderEditor: createFolderEditorStore(context),
     images,
+    incognito: createIncognitoStore(context, navigation),
     library,
-    navigation: createNavigationStore(),
+    navigation,
     notebook: createNotebookStore(context),
     readingPositions,
     searchIndex,
+    visits: createVisitsStore(context),
   };
 }
 

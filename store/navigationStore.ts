@@ -15,3 +15,5 @@ interface NavigationState {
 export function createNavigationStore() {
   return createStore<NavigationState>(() => ({ browserRequest: null, readerTarget: null }));
 }
+
+export type NavigationStore = ReturnType<typeof createNavigationStore>;

@@ -1,129 +1,187 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { normalizeUrl } from '@/lib/address/normalizeUrl';
 import { parseHttpUrl } from '@/lib/address/parseHttpUrl';
+import { ConversionError } from '@/lib/article/ConversionError';
 import { createArticleContent } from '@/lib/article/createArticleContent';
 import { createExtractionRequest, type ExtractionRequest } from '@/lib/article/extractionRequest';
-import type { ArticleContent } from '@/lib/records/article';
 import type { CryptoProvider } from '@/lib/services/CryptoProvider';
 import { normalizeTitle } from '@/lib/text/normalizeTitle';
 import { parseJson } from '@/lib/text/parseJson';
+import { livePageEventSchema } from '@/lib/webView/livePageProtocol';
 
-/** The methods of the web view's ref that the store calls. */
-export interface WebViewHandle {
-  goBack(): void;
-  goForward(): void;
-  reload(): void;
-  stopLoading(): void;
-  injectJavaScript(script: string): void;
+import {
+  isErrorOverDocument,
+  isShowingDocument,
+  type NavigationEvent,
+  type PageState,
+  type WebViewHandle,
+} from './PageState';
+
+/** A web process that ends twice within this time is not restarted automatically. */
+const CRASH_LOOP_INTERVAL_MS = 15_000;
+const EMPTY_WEB_VIEW_STATE = {
+  documentUrl: null,
+  title: '',
+  canGoBack: false,
+  canGoForward: false,
+};
+
+function isSameOrigin(leftUrl: string, rightUrl: string | null): boolean {
+  const origin = parseHttpUrl(leftUrl)?.origin;
+  return origin !== undefined && origin === parseHttpUrl(rightUrl ?? '')?.origin;
 }
 
-interface NavigationEvent {
-  url: string;
-  title: string;
-  loading: boolean;
-  canGoBack: boolean;
-  canGoForward: boolean;
-}
-
-export interface PageState {
-  /** The web view's `source` prop. It changes only when the app requests a load. */
-  source: { uri: string; method?: 'GET' };
-  url: string;
-  title: string;
-  status: 'loading' | 'loaded' | 'failed';
-  progress: number;
-  canGoBack: boolean;
-  canGoForward: boolean;
-
-  loadUrl(url: string): void;
-  reloadPage(): void;
-  stopLoading(): void;
-  goBack(): void;
-  goForward(): void;
-  /** Extracts and sanitizes the page's article. Rejects with a ConversionError. */
-  convertPage(): Promise<ArticleContent>;
-
-  attachWebView(webView: WebViewHandle | null): void;
-  handleNavigation(event: NavigationEvent): void;
-  handleProgress(progress: number): void;
-  handleLoadError(): void;
-  handleMessage(event: { data: string; url: string }): void;
+function isSamePage(leftUrl: string, rightUrl: string | null): boolean {
+  return rightUrl !== null && normalizeUrl(leftUrl) === normalizeUrl(rightUrl);
 }
 
 /** Creates the state of one live page: the Browser's, a Raw view's or a preview's. */
 export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
-  let webView: WebViewHandle | null = null;
   const extractionRequests = new Set<ExtractionRequest>();
+  let webView: WebViewHandle | null = null;
+  /** The target of the navigation that iOS has started but not committed. */
+  let provisionalUrl: string | null = null;
+  let needsNewWebView = false;
+  let lastProcessExitMs = -Infinity;
 
   function rejectExtractionRequests() {
     for (const request of extractionRequests) request.rejectRequest('navigated');
   }
 
-  return createStore<PageState>((set, get) => ({
-    source: { uri: initialUrl },
-    url: initialUrl,
-    title: '',
-    status: 'loading',
-    progress: 0,
-    canGoBack: false,
-    canGoForward: false,
+  return createStore<PageState>((set, get) => {
+    function commitUrl(url: string) {
+      if (!isSamePage(url, get().documentUrl)) rejectExtractionRequests();
+      if (url === provisionalUrl) provisionalUrl = null;
+      set({ url, documentUrl: url, title: '' });
+    }
 
-    loadUrl(url) {
-      rejectExtractionRequests();
-      // The web view ignores a source that equals the previous one, even after following links.
-      // Alternating the default method makes each request differ.
-      const source: PageState['source'] = get().source.method
-        ? { uri: url }
-        : { uri: url, method: 'GET' };
-      set({ source, url, title: '', status: 'loading', progress: 0 });
-    },
-
-    reloadPage() {
-      if (get().status === 'failed') return get().loadUrl(get().url);
-      rejectExtractionRequests();
-      webView?.reload();
-    },
-
-    stopLoading() {
-      webView?.stopLoading();
-      set({ status: 'loaded' });
-    },
-
-    goBack: () => webView?.goBack(),
-    goForward: () => webView?.goForward(),
-
-    async convertPage() {
-      const { url } = get();
-      const request = createExtractionRequest(crypto.createUuid());
-      extractionRequests.add(request);
-      webView?.injectJavaScript(request.script);
-      const article = await request.result.finally(() => extractionRequests.delete(request));
-      return createArticleContent(article, url, crypto);
-    },
-
-    attachWebView(handle) {
-      webView = handle;
-    },
-
-    handleNavigation({ url, title, loading, canGoBack, canGoForward }) {
-      if (!parseHttpUrl(url)) return;
-      if (normalizeUrl(url) !== normalizeUrl(get().url)) rejectExtractionRequests();
+    function applyEvent({ title, loading, canGoBack, canGoForward }: NavigationEvent) {
       const status = loading ? 'loading' : 'loaded';
-      set({ url, title: normalizeTitle(title), status, canGoBack, canGoForward });
-    },
+      set({ title: normalizeTitle(title), status, canGoBack, canGoForward });
+    }
 
-    handleProgress: (progress) => set({ progress }),
-    handleLoadError: () => set({ status: 'failed' }),
+    /** Also undoes the address of a load that ended without a commit, such as a download. */
+    function showDocument() {
+      set({ status: 'loaded', url: get().documentUrl ?? get().url });
+    }
 
-    handleMessage({ data, url: senderUrl }) {
-      if (extractionRequests.size === 0) return;
-      // Any frame can post a message. Android reports only the sender's origin.
-      if (parseHttpUrl(senderUrl)?.origin !== parseHttpUrl(get().url)?.origin) return;
-      const message = parseJson(data);
-      for (const request of extractionRequests) request.handleMessage(message);
-    },
-  }));
+    return {
+      ...EMPTY_WEB_VIEW_STATE,
+      source: { uri: initialUrl },
+      webViewKey: 0,
+      url: initialUrl,
+      status: 'loading',
+      progress: 0,
+
+      loadUrl(url, { isPageRequest = false } = {}) {
+        rejectExtractionRequests();
+        if (needsNewWebView) set({ ...EMPTY_WEB_VIEW_STATE, webViewKey: get().webViewKey + 1 });
+        needsNewWebView = false;
+        provisionalUrl = null;
+        // Android ignores a source whose URL is already loaded, even as an error page.
+        if (url === get().documentUrl) webView?.reload();
+        // Both platforms ignore a source that equals the previous one, even after following
+        // links. Alternating the default method makes each request differ.
+        const source: PageState['source'] = get().source.method
+          ? { uri: url }
+          : { uri: url, method: 'GET' };
+        set({ source, url: isPageRequest ? get().url : url, status: 'loading', progress: 0 });
+      },
+
+      reloadPage() {
+        if (needsNewWebView || !isShowingDocument(get())) return get().loadUrl(get().url);
+        rejectExtractionRequests();
+        webView?.reload();
+      },
+
+      stopLoading() {
+        webView?.stopLoading();
+        showDocument();
+      },
+
+      goBack: () => (isErrorOverDocument(get()) ? showDocument() : webView?.goBack()),
+      goForward: () => webView?.goForward(),
+
+      resetPage() {
+        needsNewWebView = true;
+        get().loadUrl(initialUrl);
+      },
+
+      async convertPage() {
+        if (!isShowingDocument(get())) throw new ConversionError('navigated');
+        const { url } = get();
+        const request = createExtractionRequest(crypto.createUuid());
+        extractionRequests.add(request);
+        webView?.injectJavaScript(request.script);
+        const article = await request.result.finally(() => extractionRequests.delete(request));
+        return createArticleContent(article, url, crypto);
+      },
+
+      attachWebView(handle) {
+        webView = handle;
+      },
+
+      handleProvisionalNavigation(url) {
+        if (!parseHttpUrl(url)) return;
+        provisionalUrl = url;
+        if (get().status === 'failed') showDocument();
+        set({ status: 'loading', progress: 0 });
+      },
+
+      handleCommit(event) {
+        if (!parseHttpUrl(event.url)) return;
+        // On iOS, a history change in the old document reports the provisional URL.
+        if (event.loading && event.url === provisionalUrl) return;
+        // Android can report the commit of its error page after the error.
+        if (get().status === 'failed' && event.url === get().url && !event.loading)
+          return set({ canGoBack: event.canGoBack, canGoForward: event.canGoForward });
+        commitUrl(event.url);
+        applyEvent(event);
+      },
+
+      handleLoadEnd(event) {
+        if (isShowingDocument(get()) && isSamePage(event.url, get().url))
+          applyEvent({ ...event, loading: false });
+      },
+
+      handleProgress(progress) {
+        if (get().status === 'failed') return;
+        if (progress < 1) set({ status: 'loading', progress });
+        else showDocument();
+      },
+
+      // iOS reports the URL of the document that is still loaded, not of the one that failed.
+      handleLoadError: (url) =>
+        set({ status: 'failed', url: provisionalUrl ?? (parseHttpUrl(url) ? url : get().url) }),
+
+      handleProcessExit({ isWebViewReusable }) {
+        const isCrashLoop = Date.now() - lastProcessExitMs < CRASH_LOOP_INTERVAL_MS;
+        lastProcessExitMs = Date.now();
+        needsNewWebView = !isWebViewReusable;
+        if (needsNewWebView) set(EMPTY_WEB_VIEW_STATE);
+        if (isCrashLoop) set({ status: 'failed' });
+        else get().reloadPage();
+      },
+
+      handleMessage({ data, url: senderUrl }) {
+        const message = parseJson(data);
+        const event = v.is(livePageEventSchema, message) ? message : null;
+        if (event?.type === 'documentStart') {
+          const isProvisionalDocument =
+            isSameOrigin(senderUrl, provisionalUrl) && isSamePage(senderUrl, provisionalUrl);
+          if (provisionalUrl && isProvisionalDocument) commitUrl(provisionalUrl);
+          return;
+        }
+
+        // Any frame can post a message. Android reports only the sender's origin.
+        if (!isSameOrigin(senderUrl, get().documentUrl)) return;
+        if (event) set({ title: normalizeTitle(event.title) });
+        else for (const request of extractionRequests) request.handleMessage(message);
+      },
+    };
+  });
 }
 
 export type PageStore = ReturnType<typeof createPageStore>;

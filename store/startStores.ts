@@ -2,7 +2,11 @@ import type { Stores } from './createStores';
 
 /** Loads what the first screen needs. */
 export async function loadStartupData(stores: Stores): Promise<void> {
-  await stores.preferences.getState().loadPreferences();
+  await Promise.all([
+    stores.preferences.getState().loadPreferences(),
+    stores.favorites.getState().loadFavorites(),
+    stores.visits.getState().loadVisits(),
+  ]);
 }
 
 /** Brings what is derived from the articles up to date, whichever store has changed them. */
@@ -13,6 +17,8 @@ function updateDerivedData(stores: Stores) {
 
 /** Loads the collections and resumes background work. Runs once Home is on screen. */
 export async function startBackgroundWork(stores: Stores): Promise<void> {
+  void stores.incognito.getState().prepareProfiles();
+
   await Promise.all([
     stores.articles.getState().loadRecords(),
     stores.folders.getState().loadRecords(),

@@ -2,66 +2,38 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { TextField } from '@/components/ui/TextField';
-import { Touchable } from '@/components/ui/Touchable';
-import { ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { ICON_SIZE, RADIUS } from '@/constants/layout';
 import { browserStrings } from '@/constants/strings/browser';
-import { useAddressResolver } from '@/hooks/useAddressResolver';
 import { useTheme } from '@/hooks/useTheme';
-import { getDisplayHostname } from '@/lib/address/getDisplayHostname';
 import type { PageStore } from '@/store/pageStore';
 
-import { ADDRESS_INPUT_PROPS } from './addressInputProps';
+import { HostnameButton } from './HostnameButton';
+import { PageMenu } from './PageMenu';
 
-export function AddressBar({ pageStore }: { pageStore: PageStore }) {
+export function AddressBar({ pageStore, onEdit }: { pageStore: PageStore; onEdit(): void }) {
   const { colors } = useTheme();
-  const { url, status, progress, loadUrl, reloadPage, stopLoading } = useStore(pageStore);
-  const resolveAddress = useAddressResolver();
-  const [draftText, setDraftText] = useState<string | null>(null);
-  const hostname = getDisplayHostname(url);
+  const { url, status, progress, reloadPage, stopLoading } = useStore(pageStore);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isLoading = status === 'loading';
-
-  function submitAddress(text: string) {
-    const nextUrl = resolveAddress(text);
-    if (nextUrl) loadUrl(nextUrl);
-    setDraftText(null);
-  }
-
-  if (draftText !== null) {
-    return (
-      <TextField
-        {...ADDRESS_INPUT_PROPS}
-        label={browserStrings.address}
-        autoFocus
-        selectTextOnFocus
-        value={draftText}
-        onChangeText={setDraftText}
-        onSubmitEditing={() => submitAddress(draftText)}
-        onBlur={() => setDraftText(null)}
-      />
-    );
-  }
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.mutedSurface }]}>
-      <Touchable
-        aria-label={browserStrings.editAddress(hostname)}
-        onPress={() => setDraftText(url)}
-        style={styles.address}
-      >
-        <AppText variant="rowTitle" numberOfLines={1} ellipsizeMode="head">
-          {hostname}
-        </AppText>
-      </Touchable>
+      <HostnameButton pageStore={pageStore} onPress={onEdit} />
       <IconButton
         icon={isLoading ? 'close' : 'refresh'}
         iconSize={ICON_SIZE.md}
         label={isLoading ? browserStrings.stop : browserStrings.reload}
         color={colors.secondaryText}
         onPress={isLoading ? stopLoading : reloadPage}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        iconSize={ICON_SIZE.md}
+        label={browserStrings.pageMenu}
+        color={colors.secondaryText}
+        onPress={() => setIsMenuOpen(true)}
       />
       {isLoading && (
         <ProgressBar
@@ -70,12 +42,12 @@ export function AddressBar({ pageStore }: { pageStore: PageStore }) {
           style={styles.progress}
         />
       )}
+      {isMenuOpen && <PageMenu url={url} onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderRadius: RADIUS.card, overflow: 'hidden' },
-  address: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.lg },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
 });

@@ -1,31 +1,68 @@
-import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Stack } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { usePageStore } from '@/hooks/usePageStore';
+import { useStores } from '@/hooks/useStores';
+import { observeVisits } from '@/store/observeVisits';
+import { hasPreviousPage } from '@/store/PageState';
 
+import { AddressEditor } from './AddressEditor';
 import { BrowserToolbar } from './BrowserToolbar';
+import { HiddenControls } from './HiddenControls';
 import { LivePage } from './LivePage';
 
 export function BrowserScreen({ request }: { request: { url: string } }) {
+  const { preferences, visits } = useStores();
   const pageStore = usePageStore(request.url);
   const initialRequest = useRef(request);
+  const canGoBack = useStore(pageStore, hasPreviousPage);
+  const [controls, setControls] = useState<'toolbar' | 'editor' | 'hidden'>('toolbar');
+  const showToolbar = () => setControls('toolbar');
 
   useEffect(() => {
     if (request !== initialRequest.current) pageStore.getState().loadUrl(request.url);
   }, [pageStore, request]);
 
+  useEffect(() => {
+    if (preferences.getState().browsingMode === 'standard')
+      return observeVisits(pageStore, visits.getState().recordVisit);
+  }, [pageStore, preferences, visits]);
+
+  useBackHandler(controls !== 'toolbar', showToolbar);
+  useBackHandler(controls === 'toolbar' && canGoBack, pageStore.getState().goBack);
+
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <LivePage pageStore={pageStore} />
-        <BrowserToolbar pageStore={pageStore} />
+    <SafeAreaView
+      edges={controls === 'hidden' ? undefined : ['top', 'left', 'right']}
+      style={styles.fill}
+    >
+      {/* On iOS the edge swipe belongs to the web view while it has a page to go back to. */}
+      <Stack.Screen options={{ gestureEnabled: !canGoBack, fullScreenGestureEnabled: false }} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <View style={styles.fill} aria-hidden={controls === 'editor'} collapsable={false}>
+            <LivePage pageStore={pageStore} />
+          </View>
+          {controls === 'toolbar' && (
+            <BrowserToolbar
+              pageStore={pageStore}
+              onEditAddress={() => setControls('editor')}
+              onHide={() => setControls('hidden')}
+            />
+          )}
+          {controls === 'editor' && <AddressEditor pageStore={pageStore} onClose={showToolbar} />}
+        </View>
       </KeyboardAvoidingView>
+      {controls === 'hidden' && <HiddenControls onShow={showToolbar} />}
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
 });

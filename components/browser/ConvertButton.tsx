@@ -1,26 +1,31 @@
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useArticleSaver } from '@/components/reader/useArticleSaver';
 import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/layout';
 import { conversionStrings } from '@/constants/strings/conversion';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useStores } from '@/hooks/useStores';
 import { getConversionFailure } from '@/lib/article/ConversionError';
 import type { ReaderTarget } from '@/lib/reader/ReaderTarget';
 import type { ArticleContent } from '@/lib/records/article';
+import { isShowingDocument } from '@/store/PageState';
 import type { PageStore } from '@/store/pageStore';
+
+/** In a narrower window, at the default text size, the toolbar has no room for the icon. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** Converts the page, saves it in Standard mode, and opens the Reader. */
 export function ConvertButton({ pageStore }: { pageStore: PageStore }) {
   const { preferences, toast } = useStores();
   const screen = useNavigation();
   const { openReader } = useAppNavigation();
-  const hasFailed = useStore(pageStore, (state) => state.status === 'failed');
-  const [isConverting, setIsConverting] = useState(false);
-  // A second tap can arrive before `isConverting` has rendered.
-  const isRunning = useRef(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width >= MIN_WIDTH_WITH_ICON * fontScale;
+  const hasDocument = useStore(pageStore, isShowingDocument);
 
   function openTarget(target: ReaderTarget) {
     if (screen.isFocused()) openReader(target);
@@ -32,10 +37,7 @@ export function ConvertButton({ pageStore }: { pageStore: PageStore }) {
     onFailed: openPreview,
   });
 
-  async function convertPage() {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setIsConverting(true);
+  const [convertPage, isConverting] = useExclusiveAction(async () => {
     // Read before converting: the user can leave and switch mode in the meantime.
     const isIncognito = preferences.getState().browsingMode === 'incognito';
     try {
@@ -46,17 +48,16 @@ export function ConvertButton({ pageStore }: { pageStore: PageStore }) {
       const message = conversionStrings.failures[getConversionFailure(error)];
       if (screen.isFocused()) toast.getState().showError(message);
     }
-    isRunning.current = false;
-    setIsConverting(false);
-  }
+  });
 
   return (
     <>
       <Button
         isCompact
-        icon="reader-outline"
+        icon={hasIcon ? 'reader-outline' : undefined}
+        style={!hasIcon && { paddingHorizontal: SPACING.md }}
         label={conversionStrings.convert}
-        disabled={hasFailed}
+        disabled={!hasDocument}
         isBusy={isConverting}
         onPress={convertPage}
       />

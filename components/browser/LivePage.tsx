@@ -1,11 +1,14 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { parseHttpUrl } from '@/lib/address/parseHttpUrl';
-import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/components/ui/Button';
+import { FullScreenMessage } from '@/components/ui/FullScreenMessage';
+import { browserStrings } from '@/constants/strings/browser';
+import { useAppStore, useStores } from '@/hooks/useStores';
 import type { PageStore } from '@/store/pageStore';
 
 import { PageLoadError } from './PageLoadError';
+import { PageWebView } from './PageWebView';
 
 interface Props {
   pageStore: PageStore;
@@ -13,35 +16,54 @@ interface Props {
   isBackground?: boolean;
 }
 
-/** Renders a website. The Browser, the Raw view and previews all use this component. */
-export function LivePage({ pageStore, isBackground }: Props) {
-  const { WebView } = useServices();
-  const source = useStore(pageStore, (state) => state.source);
-  const { attachWebView, handleNavigation, handleProgress, handleLoadError, handleMessage } =
-    pageStore.getState();
+/**
+ * Renders a website in the current browsing session, for the Browser, the Raw view and previews.
+ * The page closes when that session ends, so that it never loads in another one unasked.
+ */
+export function LivePage({ pageStore, isBackground = false }: Props) {
+  const { network } = useStores();
+  const support = useAppStore('incognito', (state) => state.support);
+  const profileName = useAppStore('incognito', (state) => state.profileName);
+  const [pageProfileName, setPageProfileName] = useState(profileName);
+  const isIncognito = profileName !== null;
+  const isUnsupported = isIncognito && support === 'unsupported';
+  const hasSessionEnded = pageProfileName !== profileName;
+  const canLoad = !isUnsupported && !hasSessionEnded;
 
-  return (
-    <View style={styles.page}>
-      <WebView
-        ref={attachWebView}
-        source={source}
-        // The library hands URLs outside this list to other apps without asking.
-        originWhitelist={['*']}
-        onShouldStartLoadWithRequest={({ url }) =>
-          parseHttpUrl(url) !== null || url.startsWith('about:')
-        }
-        onNavigationStateChange={handleNavigation}
-        onLoadProgress={({ nativeEvent }) => handleProgress(nativeEvent.progress)}
-        onMessage={({ nativeEvent }) => handleMessage(nativeEvent)}
-        onError={(event) => {
-          // Suppresses the library's own error view.
-          event.preventDefault();
-          handleLoadError();
-        }}
-      />
-      {!isBackground && <PageLoadError pageStore={pageStore} />}
-    </View>
-  );
+  useEffect(() => {
+    const { url, handleLoadError, reloadPage } = pageStore.getState();
+    if (!canLoad) return handleLoadError(url);
+    return network.subscribe(({ isOnline }) => {
+      if (isOnline && pageStore.getState().status === 'failed') reloadPage();
+    });
+  }, [canLoad, network, pageStore]);
+
+  function reopenPage() {
+    pageStore.getState().resetPage();
+    setPageProfileName(profileName);
+  }
+
+  function renderContent() {
+    if (isIncognito && support === 'unknown') return null;
+    if (isUnsupported)
+      return <FullScreenMessage icon="glasses-outline" {...browserStrings.incognitoUnsupported} />;
+    if (hasSessionEnded) {
+      const { title, message, reopen } = browserStrings.sessionEnded;
+      return (
+        <FullScreenMessage icon="eye-off-outline" title={title} message={message}>
+          <Button label={reopen} onPress={reopenPage} />
+        </FullScreenMessage>
+      );
+    }
+    return (
+      <>
+        <PageWebView pageStore={pageStore} profileName={profileName} isBackground={isBackground} />
+        {!isBackground && <PageLoadError pageStore={pageStore} />}
+      </>
+    );
+  }
+
+  return <View style={styles.page}>{renderContent()}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 
 import { useAppStore } from '@/hooks/useStores';
 import { createTheme, ThemeContext } from '@/hooks/useTheme';
+import { useServices } from '@/services/ServicesContext';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -16,6 +17,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     () => createTheme(colorScheme, themeName, browsingMode),
     [colorScheme, themeName, browsingMode]
   );
+
+  const { appWindow } = useServices();
+  useEffect(() => appWindow.setAppearance(appearance), [appWindow, appearance]);
 
   const windowColor = theme.colors.backdrop[0];
   useEffect(() => void setBackgroundColorAsync(windowColor), [windowColor]);

@@ -14,7 +14,7 @@ function createEvent(nativeEvent: object): never {
   return { nativeEvent, preventDefault() {} } as never;
 }
 
-/** Drives an iframe as a phone drives its web view, with its own history of site addresses. */
+/** Drives an iframe with its own history of site addresses, and emits Android's load events. */
 export class FrameNavigator implements WebViewRef {
   props: WebViewProps = {};
   frame: HTMLIFrameElement | null = null;
@@ -63,16 +63,18 @@ export class FrameNavigator implements WebViewRef {
     void this.window?.dispatchEvent(new MessageEvent('message', { data }));
 
   handleFrameLoad = () => {
-    if (!this.window || this.urlIndex < 0 || this.window.location.href === 'about:blank') return;
+    if (!this.window || this.window.location.href === 'about:blank') return;
+    if (this.urlIndex < 0) return this.emitLoadEvent('onLoad');
     this.window.ReactNativeWebView = this.createBridge();
     this.window.addEventListener('click', this.handleClick);
     this.window.history.pushState = (_state, _title, url) => {
       this.pushUrl(new URL(url ?? '', this.url).href);
-      this.reportNavigation(false);
+      this.emitLoadEvent('onLoadStart');
     };
+    this.emitLoadEvent('onLoadStart');
     this.window.eval(this.props.injectedJavaScriptBeforeContentLoaded ?? '');
     this.window.eval(this.props.injectedJavaScript ?? '');
-    this.reportNavigation(false);
+    this.emitLoadEvent('onLoad');
   };
 
   private handleClick = (event: MouseEvent) => {
@@ -116,7 +118,7 @@ export class FrameNavigator implements WebViewRef {
   }
 
   private async loadCurrentUrl() {
-    this.reportNavigation(true);
+    this.props.onLoadProgress?.(createEvent({ progress: 0.3 }));
     const localUrl = convertToLocalUrl(this.url);
     const isSampleSite = await hasLocalFile(localUrl);
     if (this.isOnline() && new URL(this.url).hostname !== UNREACHABLE_HOSTNAME) {
@@ -139,9 +141,7 @@ export class FrameNavigator implements WebViewRef {
     };
   }
 
-  private reportNavigation(loading: boolean) {
-    const state = this.getNavigationState(loading);
-    this.props.onLoadProgress?.(createEvent({ ...state, progress: loading ? 0.3 : 1 }));
-    this.props.onNavigationStateChange?.(state);
+  private emitLoadEvent(handlerName: 'onLoadStart' | 'onLoad') {
+    this.props[handlerName]?.(createEvent(this.getNavigationState(false)));
   }
 }

@@ -1,5 +1,8 @@
+import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
+import { createFakeWebsiteData } from '@/dev/fakes/createFakeWebsiteData';
+import { writeSampleHistory } from '@/dev/samples/sampleHistory';
 import { writeSampleLibrary } from '@/dev/samples/writeSampleLibrary';
 import { createHttpClient } from '@/services/createHttpClient';
 import { expoCrypto } from '@/services/native/expoCrypto';
@@ -26,15 +29,20 @@ export async function createBrowserServices(): Promise<Services> {
   }
 
   const sampleArticleCount = Number(parameters.get('library'));
+  const sampleVisitCount = Number(parameters.get('history'));
+  const hasSampleData = sampleArticleCount > 0 || sampleVisitCount > 0;
   const services: Services = {
-    ...(sampleArticleCount > 0 ? createTemporaryStorage() : await createPersistentStorage()),
+    ...(hasSampleData ? createTemporaryStorage() : await createPersistentStorage()),
+    appWindow: createFakeAppWindow(),
     crypto: expoCrypto,
     httpClient: createHttpClient(fetchSampleFile),
     networkStatus,
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
     summarizer: createFakeSummarizer(parameters.get('summarizer')),
+    websiteData: createFakeWebsiteData(parameters.get('incognito') !== 'unsupported'),
     WebView: createFrameWebView(networkStatus.isOnline),
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);
+  if (sampleVisitCount > 0) await writeSampleHistory(services, sampleVisitCount);
   return services;
 }

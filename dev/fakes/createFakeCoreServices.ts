@@ -5,6 +5,7 @@ import type { CoreServices } from '@/lib/services/CoreServices';
 import { createFakeHttpClient } from './createFakeHttpClient';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createFakeSummarizer } from './createFakeSummarizer';
+import { createFakeWebsiteData } from './createFakeWebsiteData';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage';
 import { createMemorySearchIndex } from './createMemorySearchIndex';
@@ -23,6 +24,7 @@ export function createFakeCoreServices() {
     networkStatus: createFakeNetworkStatus(),
     searchIndex: createMemorySearchIndex(),
     summarizer: createFakeSummarizer(),
+    websiteData: createFakeWebsiteData(),
   } satisfies CoreServices;
 }
 

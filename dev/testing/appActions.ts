@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import type { WebViewProps } from 'react-native-webview';
 
 import type { ExtractedArticle, ExtractionResponse } from '@/lib/article/extractionProtocol';
 import type { ReaderCommand, ReaderEvent } from '@/lib/reader/readerProtocol';
@@ -41,19 +42,32 @@ export async function submitAddress(text: string) {
   await advanceTime(0);
 }
 
-/** Reports to the app that the live page has started and finished loading `url`. */
-export async function finishPageLoad(app: TestApp, url = STORY_URL, title = STORY_TITLE) {
-  for (const loading of [true, false]) {
-    const state = { url, title, loading, canGoBack: false, canGoForward: false };
-    await act(async () => getLiveWebView(app).props.onNavigationStateChange?.(state as never));
-  }
+/** Calls a handler of the live page with a navigation event that has the given `fields`. */
+export async function emitPageEvent(
+  app: TestApp,
+  handlerName: keyof WebViewProps & `on${string}`,
+  fields: object = {}
+) {
+  const defaults = {
+    url: STORY_URL,
+    title: '',
+    loading: false,
+    canGoBack: false,
+    canGoForward: false,
+  };
+  const event = { nativeEvent: { ...defaults, ...fields }, preventDefault() {} };
+  await act(async () => void getLiveWebView(app).props[handlerName]?.(event as never));
   await advanceTime(0);
 }
 
+/** Reports to the app that the live page has started and finished loading `url`. */
+export async function finishPageLoad(app: TestApp, url = STORY_URL, title = STORY_TITLE) {
+  await emitPageEvent(app, 'onLoadStart', { url, title, loading: true });
+  await emitPageEvent(app, 'onLoad', { url, title });
+}
+
 export async function failPageLoad(app: TestApp, url = STORY_URL) {
-  const event = { nativeEvent: { url, code: -2, description: 'Failed' }, preventDefault() {} };
-  await act(async () => getLiveWebView(app).props.onError?.(event as never));
-  await advanceTime(0);
+  await emitPageEvent(app, 'onError', { url, code: -2, description: 'Failed' });
 }
 
 export async function openPage(app: TestApp, url = STORY_URL, title = STORY_TITLE) {

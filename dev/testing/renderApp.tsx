@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
+import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
 import { StoresContext } from '@/hooks/useStores';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -12,6 +13,7 @@ export function createTestServices() {
   return {
     ...createFakeCoreServices(),
     ...createFakeWebView(),
+    appWindow: createFakeAppWindow(),
   };
 }
 

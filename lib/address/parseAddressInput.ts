@@ -11,6 +11,8 @@ const HTTP_SCHEME = /^https?:/i;
 const AUTHORITY = /^(\[[\da-f:.]+\]|[^\s:/?#@]+)(:\d+)?(?=[/?#]|$)/i;
 /** Shorter forms, such as `3.14`, are valid in a URL but are meant as searches when typed. */
 const IP_ADDRESS = /^(?:\d{1,3}(?:\.\d{1,3}){3}|\[.+\])$/;
+/** A name on the local network, such as `nas`. It is taken for a host only with a port. */
+const LOCAL_HOSTNAME = /^(?!(?:javascript|file|data|about|blob|mailto|tel|sms|site)$)[a-z][\w-]*$/i;
 /** Suffixes that are reserved for private or documentation use, and so are not public. */
 const PRIVATE_SUFFIXES = ['example', 'test', 'local', 'localhost', 'internal', 'lan'];
 
@@ -18,10 +20,13 @@ function inferScheme(input: string): 'http' | 'https' | null {
   const [, hostname, port] = AUTHORITY.exec(input) ?? [];
   if (!hostname) return null;
 
-  const { isIcann, domain, publicSuffix } = parseDomain(hostname);
+  // Chinese and Japanese keyboards type full-width letters and an ideographic full stop.
+  const { isIcann, domain, publicSuffix } = parseDomain(
+    hostname.normalize('NFKC').replaceAll('。', '.')
+  );
+  const isLocalName = publicSuffix === 'localhost' || (port && LOCAL_HOSTNAME.test(hostname));
   // Routers and local servers rarely have a certificate.
-  if (IP_ADDRESS.test(hostname) || publicSuffix === 'localhost')
-    return port === ':443' ? 'https' : 'http';
+  if (IP_ADDRESS.test(hostname) || isLocalName) return port === ':443' ? 'https' : 'http';
   if (!domain || /^\d+$/.test(publicSuffix ?? '')) return null;
   return isIcann || port || PRIVATE_SUFFIXES.includes(publicSuffix ?? '') ? 'https' : null;
 }

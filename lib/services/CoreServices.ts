@@ -5,6 +5,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
 import type { SearchIndex } from './SearchIndex';
 import type { Summarizer } from './Summarizer';
+import type { WebsiteData } from './WebsiteData';
 
 /** The services that are not React components. Stores are created from these. */
 export interface CoreServices {
@@ -17,4 +18,5 @@ export interface CoreServices {
   networkStatus: NetworkStatus;
   searchIndex: SearchIndex;
   summarizer: Summarizer;
+  websiteData: WebsiteData;
 }

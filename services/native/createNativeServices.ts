@@ -8,11 +8,14 @@ import type { Services } from '@/services/Services';
 import { createAppleSummarizer } from './createAppleSummarizer';
 import { createExpoFileSystem } from './createExpoFileSystem';
 import { createExpoSearchIndex } from './createExpoSearchIndex';
+import { createNativeWebsiteData } from './createNativeWebsiteData';
 import { createNetInfoStatus } from './createNetInfoStatus';
 import { expoCrypto } from './expoCrypto';
+import { nativeAppWindow } from './nativeAppWindow';
 
 export function createNativeServices(): Services {
   return {
+    appWindow: nativeAppWindow,
     cacheFiles: createExpoFileSystem(Paths.cache),
     crypto: expoCrypto,
     documentFiles: createExpoFileSystem(Paths.document),
@@ -21,6 +24,7 @@ export function createNativeServices(): Services {
     networkStatus: createNetInfoStatus(),
     searchIndex: createExpoSearchIndex(Paths.cache),
     summarizer: createAppleSummarizer(),
+    websiteData: createNativeWebsiteData(),
     WebView,
   };
 }

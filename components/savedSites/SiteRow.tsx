@@ -1,0 +1,26 @@
+import { SiteTile } from '@/components/ui/SiteTile';
+import { getDisplayHostname } from '@/lib/address/getDisplayHostname';
+import { getSiteTitle, type Site } from '@/lib/records/site';
+
+import { TILE_SIZE, TileRow, type RowAction } from './TileRow';
+
+interface Props {
+  site: Site;
+  /** Shown after the hostname. */
+  detail?: string;
+  isWatch?: boolean;
+  actions?: RowAction[];
+  onPress(): void;
+}
+
+export function SiteRow({ site, detail, isWatch, ...rowProps }: Props) {
+  const hostname = getDisplayHostname(site.url);
+  return (
+    <TileRow
+      tile={<SiteTile url={site.url} size={TILE_SIZE} icon={isWatch ? 'play' : undefined} />}
+      title={getSiteTitle(site)}
+      caption={detail ? `${hostname} · ${detail}` : hostname}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { ICON_SIZE, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+export const TILE_SIZE = 40;
+
+export interface RowAction {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+interface Props {
+  tile: ReactNode;
+  title: string;
+  caption: string;
+  actions?: RowAction[];
+  onPress(): void;
+}
+
+export function TileRow({ tile, title, caption, actions, onPress }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${title}, ${caption}`}
+        onPress={onPress}
+        style={[styles.content, actions && styles.contentWithActions]}
+      >
+        {tile}
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="caption" numberOfLines={1} ellipsizeMode="head">
+            {caption}
+          </AppText>
+        </View>
+      </Touchable>
+      {actions?.map((action) => (
+        <IconButton
+          key={action.icon}
+          {...action}
+          iconSize={ICON_SIZE.md}
+          color={colors.secondaryText}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.lg,
+  },
+  contentWithActions: { paddingVertical: SPACING.md, paddingRight: 0 },
+  text: { flex: 1 },
+  title: { fontSize: 16, textAlign: 'left' },
+});

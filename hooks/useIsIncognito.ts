@@ -1,0 +1,5 @@
+import { useAppStore } from './useStores';
+
+export function useIsIncognito(): boolean {
+  return useAppStore('preferences', (state) => state.browsingMode === 'incognito');
+}
