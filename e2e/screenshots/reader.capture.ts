@@ -9,6 +9,7 @@ import {
   setOnline,
   STORY_ADDRESS,
 } from '@/e2e/support/app';
+import { convertFixture, createParagraphs, openFixture } from '@/e2e/support/fixtureSite';
 
 import { captureAtAllWidths, captureState } from './captureState';
 
@@ -73,4 +74,47 @@ captureState('reader-preview-offline', async (page) => {
   await openReader(page);
   await setOnline(page, false);
   await getArticle(page).getByRole('link', { name: 'lay hedges' }).click();
+});
+
+captureAtAllWidths('reader-chapters', async (page) => {
+  await openReader(page, 'serial.example/chapter?n=12');
+  await getButton(page, 'Chapters').click();
+});
+
+captureState('reader-preview-chapter', async (page) => {
+  await openReader(page, 'serial.example/chapter?n=12');
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Discard').waitFor();
+});
+
+async function followFixtureLink(page: Page, url: string) {
+  await convertFixture(
+    page,
+    `<p>The tables are kept <a href="${url}">elsewhere</a>, in the harbour office.</p>${createParagraphs(4)}`
+  );
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await getArticle(page).getByRole('link').click();
+}
+
+captureState('reader-preview-loading', (page) => followFixtureLink(page, 'https://example.org/'));
+captureState('reader-preview-unreachable', (page) =>
+  followFixtureLink(page, 'https://unreachable.example/')
+);
+
+captureState('reader-preview-not-article', async (page) => {
+  await followFixtureLink(page, 'https://example.org/');
+  await getButton(page, 'Open in Browser').waitFor();
+});
+
+captureState('reader-image-missing', (page) =>
+  convertFixture(
+    page,
+    `${createParagraphs(1)}<img src="missing.png" alt="The harbour stairs" width="800" height="380">${createParagraphs(4)}`
+  )
+);
+
+captureState('reader-replace-dialog', async (page) => {
+  await convertFixture(page, createParagraphs(40));
+  await openFixture(page, createParagraphs(4));
+  await getButton(page, 'Convert').click();
 });

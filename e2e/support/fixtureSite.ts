@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { convertAddress, launchApp } from './app';
+import { getArticle, getButton, launchApp, openAddress } from './app';
 
 export const FIXTURE_TITLE = 'Notes from the harbour wall';
 
@@ -12,8 +12,8 @@ export function createParagraphs(count: number): string {
   ).join('');
 }
 
-/** Relaunches the app, and converts a page at fixture.example that has `articleHtml`. */
-export async function convertFixture(page: Page, articleHtml: string) {
+/** Relaunches the app, and opens a page at fixture.example that has `articleHtml`. */
+export async function openFixture(page: Page, articleHtml: string) {
   await page.route('**/sites/fixture.example/index.html', (route) =>
     route.fulfill({
       contentType: 'text/html; charset=utf-8',
@@ -22,5 +22,11 @@ export async function convertFixture(page: Page, articleHtml: string) {
     })
   );
   await launchApp(page);
-  await convertAddress(page, 'fixture.example');
+  await openAddress(page, 'fixture.example');
+}
+
+export async function convertFixture(page: Page, articleHtml: string) {
+  await openFixture(page, articleHtml);
+  await getButton(page, 'Convert').click();
+  await getArticle(page).getByRole('article').waitFor();
 }
