@@ -1,4 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -26,9 +27,21 @@ export function PillTabs<Value extends string>({ options, value, onChange }: Pro
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.cardBorder };
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewportWidth = useRef(0);
+  const pillCenters = useRef(new Map<Value, number>());
+
+  // `value` can be set from elsewhere, while its pill is out of view.
+  useEffect(() => {
+    const pillCenter = pillCenters.current.get(value);
+    if (pillCenter === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, pillCenter - viewportWidth.current / 2) });
+  }, [value]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => (viewportWidth.current = nativeEvent.layout.width)}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -49,6 +62,9 @@ export function PillTabs<Value extends string>({ options, value, onChange }: Pro
               void selectionAsync();
               onChange(option.value);
             }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              pillCenters.current.set(option.value, layout.x + layout.width / 2)
+            }
             style={styles.target}
           >
             <View style={[styles.pill, isSelected ? selectedStyle : unselectedStyle]}>
