@@ -2,9 +2,15 @@ import * as v from 'valibot';
 
 import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from '@/constants/limits';
 
+/** Matches groups of lowercase hexadecimal digits, joined by hyphens. */
+function createHexPattern(groupLengths: number[]): RegExp {
+  // A regex interpreter runs a repeated class faster than a counted quantifier.
+  return new RegExp(`^${groupLengths.map((length) => '[\\da-f]'.repeat(length)).join('-')}$`);
+}
+
 // Ids and digests become file names, so their patterns admit no path characters.
-export const idSchema = v.pipe(v.string(), v.regex(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/));
-export const digestSchema = v.pipe(v.string(), v.regex(/^[\da-f]{64}$/));
+export const idSchema = v.pipe(v.string(), v.regex(createHexPattern([8, 4, 4, 4, 12])));
+export const digestSchema = v.pipe(v.string(), v.regex(createHexPattern([64])));
 
 /** The output of `Date.prototype.toISOString`, which sorts chronologically as text. */
 export const timestampSchema = v.pipe(

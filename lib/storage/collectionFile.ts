@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { compileSchema } from '@/lib/records/compileSchema';
 import { tombstoneSchema, type LiveRecord, type StoredRecord } from '@/lib/records/record';
 import type { FileSystem } from '@/lib/services/FileSystem';
 import { parseJson } from '@/lib/text/parseJson';
@@ -27,6 +28,7 @@ const envelopeSchema = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   records: v.custom<unknown[]>(Array.isArray),
 });
+const isValidTombstone = compileSchema(tombstoneSchema);
 
 export function createCollectionFile<T extends LiveRecord>(
   fileSystem: FileSystem,
@@ -36,9 +38,10 @@ export function createCollectionFile<T extends LiveRecord>(
   const path = `library/${name}.json`;
   const temporaryPath = `${path}.tmp`;
   const backupPath = `${path}.bak`;
+  const isValidLiveRecord = compileSchema(recordSchema);
 
   function isValidRecord(record: unknown): record is StoredRecord<T> {
-    return v.is(recordSchema, record) || v.is(tombstoneSchema, record);
+    return isValidLiveRecord(record) || isValidTombstone(record);
   }
 
   function parseSnapshot(text: string): CollectionSnapshot<T> {
