@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { MAX_SEARCH_QUERY_LENGTH } from '@/constants/limits';
+import { createBatchLoader } from '@/lib/async/createBatchLoader';
 import { createCoalescedTask } from '@/lib/async/createCoalescedTask';
 import { createExcerpt } from '@/lib/search/createExcerpt';
 import { splitSearchTerms } from '@/lib/search/splitSearchTerms';
@@ -34,6 +35,11 @@ export function createArticleSearchStore(
     });
   }
 
+  // The rows of one render request their texts together, in one statement.
+  const loadText = createBatchLoader<string>((articleIds) =>
+    readIndex(searchIndex.readTexts(articleIds), new Map())
+  );
+
   return createStore<ArticleSearchState>((set, get) => {
     // Of the queries typed during a search, only the last is run.
     const runSearch = createCoalescedTask(async () => {
@@ -58,7 +64,7 @@ export function createArticleSearchStore(
       },
 
       readExcerpt: async (articleId, query) =>
-        createExcerpt(await readIndex(searchIndex.readText(articleId), ''), query),
+        createExcerpt((await loadText(articleId)) ?? '', query),
     };
   });
 }

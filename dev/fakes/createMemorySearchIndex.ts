@@ -30,7 +30,11 @@ export function createMemorySearchIndex(): SearchIndex {
       titleMatchIds: findIds(terms, 'foldedTitle'),
     }),
 
-    readText: async (articleId) => rows.get(articleId)?.entry.text ?? '',
+    async readTexts(articleIds) {
+      const entries = articleIds.flatMap((id) => rows.get(id)?.entry ?? []);
+      return new Map(entries.map(({ id, text }) => [id, text]));
+    },
+
     resetIndex: async () => rows.clear(),
   };
 }

@@ -5,7 +5,7 @@ import type { CryptoProvider } from '@/lib/services/CryptoProvider';
 import { serializeBody } from '@/lib/storage/articleBodyFiles';
 
 import { createRandom } from './createRandom';
-import { generateName, generateParagraph, generateTitle } from './sampleText';
+import { generateName, TEXT_GENERATORS } from './sampleText';
 
 const SITES = [
   { siteName: 'Tidewater', hostname: 'tidewater.example' },
@@ -14,6 +14,7 @@ const SITES = [
   { siteName: 'Workbench', hostname: 'workbench.example' },
 ];
 const PARAGRAPHS_PER_SECTION = 6;
+const JAPANESE_ARTICLE_INTERVAL = 50;
 
 /** Returns the same article for the same index: 2,000 to 20,000 characters, about 6,000 on average. */
 export async function generateSampleArticle(
@@ -25,6 +26,8 @@ export async function generateSampleArticle(
   const url = `https://${hostname}/articles/${articleIndex}`;
   const leadImageUrl = articleIndex % 7 === 6 ? null : `${url}/lead.svg`;
 
+  const language = (articleIndex + 1) % JAPANESE_ARTICLE_INTERVAL === 0 ? 'ja' : 'en';
+  const { generateParagraph, generateTitle } = TEXT_GENERATORS[language];
   const paragraphCount = 5 + Math.floor(random.nextFraction() ** 3 * 45);
   const paragraphs = Array.from({ length: paragraphCount }, () => generateParagraph(random));
   const blocks = paragraphs.map((paragraph, index) => {
@@ -46,7 +49,7 @@ export async function generateSampleArticle(
       title: generateTitle(random),
       byline: articleIndex % 5 === 4 ? null : `${generateName(random)} desk`,
       siteName,
-      language: 'en',
+      language,
       textDirection: 'ltr',
       publishedAt: null,
       leadImageUrl,

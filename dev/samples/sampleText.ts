@@ -31,6 +31,21 @@ const SYLLABLES =
   'al ber cor dun el fen gar hol ist jor kel lan mar nor os pen quil ros sel tor ul ven wick yar zen bri cas dov eth fal'.split(
     ' '
   );
+const JAPANESE_PLACES = [
+  '海辺の町',
+  '山あいの村',
+  '古い港',
+  '川沿いの市場',
+  '北の島',
+  '丘の上の駅',
+];
+const JAPANESE_SUBJECTS = ['灯台守', '時計職人', '若い船頭', '庭師', '郵便配達人'];
+const JAPANESE_PREDICATES = [
+  '毎朝、潮の高さを記録した',
+  '忘れられた地図を直した',
+  '冬のあいだ橋を見守った',
+  '長い手紙を書いた',
+];
 
 function capitalizeText(text: string): string {
   return text[0].toUpperCase() + text.slice(1);
@@ -76,7 +91,7 @@ export function generateParagraph(random: Random): string {
   return Array.from({ length: random.nextInteger(3, 7) }, () => generateSentence(random)).join(' ');
 }
 
-export function generateTitle(random: Random): string {
+function generateTitle(random: Random): string {
   const { pickItem } = random;
   return pickItem([
     `What the ${pickItem(NOUNS)} knows about ${generateName(random)}`,
@@ -86,3 +101,20 @@ export function generateTitle(random: Random): string {
     `The last ${pickItem(SUBJECTS)} of ${generateName(random)}`,
   ]);
 }
+
+function generateJapaneseTitle({ pickItem }: Random): string {
+  return `${pickItem(JAPANESE_PLACES)}の${pickItem(JAPANESE_SUBJECTS)}`;
+}
+
+function generateJapaneseParagraph(random: Random): string {
+  return Array.from(
+    { length: random.nextInteger(8, 14) },
+    () => `${generateJapaneseTitle(random)}は${random.pickItem(JAPANESE_PREDICATES)}。`
+  ).join('');
+}
+
+/** By language tag. */
+export const TEXT_GENERATORS = {
+  en: { generateParagraph, generateTitle },
+  ja: { generateParagraph: generateJapaneseParagraph, generateTitle: generateJapaneseTitle },
+};

@@ -17,6 +17,15 @@ function cutExcerpt(line: string, matchOffset: number): string {
   return `…${prefix}${truncateText(line.slice(matchOffset), MAX_EXCERPT_LENGTH)}`;
 }
 
+/** Returns the offset in `line` of the first match of the folded `term`, or -1. */
+function findMatchOffset(line: string, term: string): number {
+  const foldedLine = foldText(line);
+  const foldedOffset = foldedLine.indexOf(term);
+  // findMatches is much slower, and needed only when folding has shifted the offsets.
+  if (foldedOffset === -1 || foldedLine.length === line.length) return foldedOffset;
+  return findMatches(line, term)[0]?.startOffset ?? foldedOffset;
+}
+
 /**
  * Returns the part of `text` around the match at which the Reader opens: the whole `query` if
  * `text` has it, otherwise its first word that `text` has. Without either, returns the opening.
@@ -25,9 +34,9 @@ export function createExcerpt(text: string, query: string): string {
   const terms = splitSearchTerms(query);
   const lines = text.split('\n');
   for (const candidate of new Set([terms.join(' '), ...terms])) {
-    const matchingLine = lines.find((line) => foldText(line).includes(candidate));
-    if (matchingLine) {
-      return cutExcerpt(matchingLine, findMatches(matchingLine, candidate)[0]?.startOffset ?? 0);
+    for (const line of lines) {
+      const matchOffset = findMatchOffset(line, candidate);
+      if (matchOffset !== -1) return cutExcerpt(line, matchOffset);
     }
   }
   return cutExcerpt(lines[0], 0);

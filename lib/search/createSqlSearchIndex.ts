@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 
 import type { IndexedArticle, SearchEntry, SearchIndex } from '@/lib/services/SearchIndex';
-import { foldText } from '@/lib/text/foldText';
 
+import { createArticleFinder } from './createArticleFinder';
 import { createSearchableText } from './createSearchableText';
-import { CREATE_TABLES_SQL, createSearchStatement, INDEX_VERSION } from './searchSql';
+import { CREATE_TABLES_SQL, INDEX_VERSION } from './searchSql';
 import type { SqlDatabase, SqlDatabaseFile } from './SqlDatabase';
 
 async function prepareTables(database: SqlDatabase) {
@@ -27,8 +27,8 @@ async function deleteRows(database: SqlDatabase, articleIds: string[]) {
 
 async function insertRows(database: SqlDatabase, entry: SearchEntry) {
   const { lastInsertRowId: rowId } = await database.runAsync(
-    'INSERT INTO entries (article_id, folded_title, content_hash, title, byline) VALUES (?, ?, ?, ?, ?)',
-    [entry.id, foldText(entry.title), entry.contentHash, entry.title, entry.byline]
+    'INSERT INTO entries (article_id, content_hash, title, byline) VALUES (?, ?, ?, ?)',
+    [entry.id, entry.contentHash, entry.title, entry.byline]
   );
   await database.runAsync('INSERT INTO texts (id, text) VALUES (?, ?)', [rowId, entry.text]);
   await database.runAsync('INSERT INTO words (rowid, text) VALUES (?, ?)', [
@@ -42,6 +42,7 @@ export function createSqlSearchIndex(file: SqlDatabaseFile): SearchIndex {
   // One task at a time, so that no statement runs inside another task's transaction.
   const enqueueTask = pLimit(1);
   let connection: SqlDatabase | null = null;
+  let findArticles = createArticleFinder();
 
   async function openConnection(): Promise<SqlDatabase> {
     const database = await file.openDatabase();
@@ -82,30 +83,22 @@ export function createSqlSearchIndex(file: SqlDatabaseFile): SearchIndex {
 
     deleteEntries: (articleIds) => runTask((database) => deleteRows(database, articleIds)),
 
-    async findArticles(terms) {
-      const { sql, parameters } = createSearchStatement(terms);
-      const [row] = await selectRows<{ articleIds: string; titleMatchIds: string }>(
-        sql,
-        parameters
-      );
-      return {
-        articleIds: new Set(JSON.parse(row.articleIds)),
-        titleMatchIds: new Set(JSON.parse(row.titleMatchIds)),
-      };
-    },
+    findArticles: (terms) => runTask((database) => findArticles(database, terms)),
 
-    async readText(articleId) {
-      const rows = await selectRows<{ text: string }>(
-        'SELECT text FROM entries JOIN texts USING (id) WHERE article_id = ?',
-        [articleId]
+    async readTexts(articleIds) {
+      const rows = await selectRows<{ articleId: string; text: string }>(
+        `SELECT article_id AS articleId, text FROM entries JOIN texts USING (id)
+         WHERE article_id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(articleIds)]
       );
-      return rows[0]?.text ?? '';
+      return new Map(rows.map(({ articleId, text }) => [articleId, text]));
     },
 
     resetIndex: () =>
       enqueueTask(async () => {
         const database = connection;
         connection = null;
+        findArticles = createArticleFinder();
         await database?.closeAsync();
         await file.deleteDatabase();
       }),

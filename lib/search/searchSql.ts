@@ -1,15 +1,14 @@
 /** Increment after a change to the tables or to `foldText`; an index of another version is rebuilt. */
 export const INDEX_VERSION = 1;
 
-// The three tables share row ids. `entries` has no long column, so that joining it stays cheap.
+// The three tables share row ids. `entries` has no long column, so that listing it stays cheap.
 // `words` receives folded text, so its tokenizer must not fold again by other rules.
 export const CREATE_TABLES_SQL = `
   PRAGMA auto_vacuum = FULL;
   BEGIN;
   CREATE TABLE entries (
-    id INTEGER PRIMARY KEY,
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
     article_id TEXT NOT NULL UNIQUE,
-    folded_title TEXT NOT NULL,
     content_hash TEXT NOT NULL,
     title TEXT NOT NULL,
     byline TEXT
@@ -35,27 +34,18 @@ function quoteTerm(term: string): string {
 }
 
 /**
- * Returns a statement that selects one row of two JSON arrays, `articleIds` and `titleMatchIds`:
- * one value crosses from native code much faster than thousands of rows. A term that is too short
- * for the trigram index is looked up by scanning the rows that the other terms leave.
+ * Returns a statement that selects the matching `rowIds` as one JSON array, which crosses from
+ * native code faster than thousands of rows. A term that is too short for the trigram index is
+ * looked up by scanning the rows that the other terms leave.
  */
 export function createSearchStatement(terms: string[]): { sql: string; parameters: string[] } {
   const indexedTerms = terms.filter(hasTrigram);
-  const scannedTerms = terms.filter((term) => !hasTrigram(term));
-
-  const titleConditions = terms.map(() => 'instr(folded_title, ?)');
-  const conditions = scannedTerms.map(() => 'instr(words.text, ?)');
-  const parameters = [...terms, ...scannedTerms];
+  const parameters = terms.filter((term) => !hasTrigram(term));
+  const conditions = parameters.map(() => 'instr(text, ?)');
   if (indexedTerms.length > 0) {
     conditions.push('words MATCH ?');
     parameters.push(indexedTerms.map(quoteTerm).join(' AND '));
   }
-
-  const sql = `
-    SELECT
-      json_group_array(article_id) AS articleIds,
-      json_group_array(article_id) FILTER (WHERE ${titleConditions.join(' AND ')}) AS titleMatchIds
-    FROM words CROSS JOIN entries ON entries.id = words.rowid
-    WHERE ${conditions.join(' AND ')}`;
+  const sql = `SELECT json_group_array(rowid) AS rowIds FROM words WHERE ${conditions.join(' AND ')}`;
   return { sql, parameters };
 }

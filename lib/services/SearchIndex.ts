@@ -23,8 +23,8 @@ export interface SearchIndex {
   deleteEntries(articleIds: string[]): Promise<void>;
   /** `terms` is a non-empty result of `splitSearchTerms`. A term matches any part of a word. */
   findArticles(terms: string[]): Promise<SearchMatches>;
-  /** Returns the entry's `text`, or an empty string when the article has no entry. */
-  readText(articleId: string): Promise<string>;
+  /** Returns, by id, the `text` of each of `articleIds` that has an entry. */
+  readTexts(articleIds: string[]): Promise<Map<string, string>>;
   /** Discards every entry, even when the storage is corrupt. */
   resetIndex(): Promise<void>;
 }

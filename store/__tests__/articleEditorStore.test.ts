@@ -1,0 +1,38 @@
+import { simulateFullDisk } from '@/dev/testing/fileSystemFaults';
+import { getToastMessage, saveTestArticle } from '@/dev/testing/fixtures';
+import { launchWithArticle, runUndo } from '@/dev/testing/libraryFixtures';
+
+describe('articleEditorStore', () => {
+  it('favorites several articles in one write', async () => {
+    const { stores, services, article } = await launchWithArticle();
+    const second = await saveTestArticle(stores, { url: 'https://example.org/second' });
+    const writeFile = jest.spyOn(services.documentFiles, 'writeFile');
+
+    await stores.articleEditor.getState().setFavorite([article.id, second.id], true);
+
+    expect(writeFile).toHaveBeenCalledTimes(1);
+    expect(stores.articles.getState().records.map(({ isFavorite }) => isFavorite)).toEqual([
+      true,
+      true,
+    ]);
+  });
+
+  it('reverts only its own field on Undo', async () => {
+    const { stores, article, getArticle } = await launchWithArticle();
+    await stores.articleEditor.getState().setFavorite([article.id], true);
+    await stores.articles.getState().updateRecords([article.id], { title: 'Synced title' });
+
+    await runUndo(stores);
+
+    expect(getArticle()).toMatchObject({ isFavorite: false, title: 'Synced title' });
+  });
+
+  it('reports a failed write instead of offering Undo', async () => {
+    const { stores, services, article } = await launchWithArticle();
+    simulateFullDisk(services.documentFiles);
+
+    await stores.articleEditor.getState().setFavorite([article.id], true);
+
+    expect(getToastMessage(stores)).toMatch(/can't be saved/);
+  });
+});
