@@ -6,7 +6,7 @@ import { SiteTile } from '@/components/ui/SiteTile';
 import { useAppStore, useStores } from '@/hooks/useStores';
 import type { Article } from '@/lib/records/article';
 
-const THUMBNAIL_SIZE = 72;
+export const THUMBNAIL_SIZE = 72;
 
 /** Shows the article's stored lead image, or its site's tile when there is none. */
 export function ArticleThumbnail({ article }: { article: Article }) {
@@ -34,6 +34,7 @@ export function ArticleThumbnail({ article }: { article: Article }) {
       recyclingKey={id}
       cachePolicy="memory"
       autoplay={false}
+      draggable={false}
       alt=""
       style={styles.image}
     />

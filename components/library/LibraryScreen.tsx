@@ -1,61 +1,52 @@
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { CollectionGate } from '@/components/ui/CollectionGate';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { JoinedRow } from '@/components/ui/JoinedRow';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { CARD_GAP, SCREEN_GUTTER } from '@/constants/layout';
-import { commonStrings } from '@/constants/strings/common';
-import { libraryStrings } from '@/constants/strings/library';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useBottomBarInset } from '@/hooks/useBottomBarInset';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppStore } from '@/hooks/useStores';
+import type { ReaderFocus } from '@/lib/reader/ReaderTarget';
 
-import { ArticleRow } from './ArticleRow';
+import { LibraryListPane } from './LibraryListPane';
+import { LibraryReaderPane, type OpenArticle } from './LibraryReaderPane';
+
+const LIST_PANE_WIDTH = 400;
 
 export function LibraryScreen() {
   const { openReader } = useAppNavigation();
-  const paddingBottom = useBottomBarInset();
-  const records = useAppStore('articles', (state) => state.records);
-  const articles = useMemo(
-    () => [...records].sort((left, right) => (left.savedAt < right.savedAt ? 1 : -1)),
-    [records]
+  const { hasSplitView } = useLayout();
+  const [lastOpened, setLastOpened] = useState<OpenArticle | null>(null);
+  const hasArticles = useAppStore('articles', (state) => state.records.length > 0);
+  const openArticle = useAppStore('articles', (state) =>
+    lastOpened && state.getRecord(lastOpened.articleId) ? lastOpened : null
   );
+  const closeArticle = () => setLastOpened(null);
+  useBackHandler(openArticle !== null, closeArticle);
+
+  function showArticle(articleId: string, focus?: ReaderFocus) {
+    if (!hasSplitView) return openReader({ kind: 'saved', articleId, focus });
+    setLastOpened({ articleId, focus, key: (lastOpened?.key ?? 0) + 1 });
+  }
+
+  const isSplit = hasSplitView && hasArticles;
+  // When the window narrows, the open Reader stays mounted and takes the place of the list.
+  const isListHidden = !isSplit && openArticle !== null;
 
   return (
-    <Screen title={commonStrings.tabs.library}>
-      <CollectionGate collection="articles" loadingMessage={libraryStrings.loading}>
-        {articles.length === 0 ? (
-          <ScreenScrollView isCentered>
-            <EmptyState icon="library-outline" {...libraryStrings.empty}>
-              <Button label={libraryStrings.openWebsite} onPress={() => router.navigate('/')} />
-            </EmptyState>
-          </ScreenScrollView>
-        ) : (
-          <FlashList
-            data={articles}
-            keyExtractor={(article) => article.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{
-              paddingTop: CARD_GAP,
-              paddingHorizontal: SCREEN_GUTTER,
-              paddingBottom,
-            }}
-            renderItem={({ item, index }) => (
-              <JoinedRow isFirst={index === 0} isLast={index === articles.length - 1}>
-                <ArticleRow
-                  article={item}
-                  onPress={() => openReader({ kind: 'saved', articleId: item.id })}
-                />
-              </JoinedRow>
-            )}
-          />
-        )}
-      </CollectionGate>
-    </Screen>
+    <View style={styles.panes}>
+      <View style={[isSplit ? styles.listPane : styles.fill, isListHidden && styles.hidden]}>
+        <LibraryListPane openArticleId={openArticle?.articleId} onOpenArticle={showArticle} />
+      </View>
+      {(isSplit || isListHidden) && (
+        <LibraryReaderPane article={openArticle} isBesideList={isSplit} onClose={closeArticle} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listPane: { width: LIST_PANE_WIDTH },
+  hidden: { display: 'none' },
+});

@@ -13,7 +13,7 @@ export const libraryStrings = {
   articleCount: (count: number) => formatCount(count, 'article'),
   openWebsite: 'Open a website',
   showAll: 'Show all articles',
-  options: 'Library options',
+  favoriteBadge: 'In Favorites',
   articleOptions: (title: string) => `Options for ${title}`,
   scopes: { all: 'All', favorites: 'Favorites', unfiled: 'Unfiled' },
   readingFilters: {
@@ -22,6 +22,7 @@ export const libraryStrings = {
     inProgress: 'In progress',
     finished: 'Finished',
   },
+  filter: 'Filter',
   filterHeading: 'Show',
   clearFilter: 'Clear filter',
   actions: {
@@ -56,6 +57,7 @@ export const libraryStrings = {
     rename: 'Rename',
     renameTitle: 'Rename folder',
     delete: 'Delete folder',
+    deleteHint: 'Deleting a folder moves its articles to Unfiled',
     options: (name: string) => `Options for folder ${name}`,
     nameField: 'Folder name',
     nameErrors: {
@@ -71,7 +73,6 @@ export const libraryStrings = {
   },
   search: {
     field: 'Search articles',
-    searching: 'Searching',
     resultCount: (count: number) => formatCount(count, 'result'),
     searchAll: 'Search all articles',
     clear: 'Clear search',
