@@ -1,4 +1,8 @@
-import { MAX_PAGE_DEPTH, MAX_PAGE_ELEMENT_COUNT } from '@/constants/limits';
+import {
+  MAX_CONTENT_HTML_LENGTH,
+  MAX_PAGE_DEPTH,
+  MAX_PAGE_ELEMENT_COUNT,
+} from '@/constants/limits';
 import { ConversionError } from '@/lib/article/ConversionError';
 
 function exceedsDepth(element: Element, remainingDepth: number): boolean {
@@ -7,6 +11,11 @@ function exceedsDepth(element: Element, remainingDepth: number): boolean {
     if (exceedsDepth(child, remainingDepth - 1)) return true;
   }
   return false;
+}
+
+/** Refuses an article whose text alone is past the limit for its HTML, before that is written. */
+export function assertTextWithinLimit(textLength: number): void {
+  if (textLength > MAX_CONTENT_HTML_LENGTH) throw new ConversionError('contentTooLong');
 }
 
 export function assertPageWithinLimits(document: Document): void {

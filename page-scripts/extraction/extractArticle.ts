@@ -1,10 +1,21 @@
-import { Readability } from '@mozilla/readability';
-
-import { MIN_ARTICLE_TEXT_LENGTH } from '@/constants/limits';
+import { ConversionError } from '@/lib/article/ConversionError';
 import type { ExtractedArticle } from '@/lib/article/extractionProtocol';
+import { MAX_CHAPTER_LINK_COUNT } from '@/constants/limits';
 
 import { assertPageWithinLimits } from './assertPageWithinLimits';
 import { readChapterLinks } from './chapters/readChapterLinks';
+import { convertPrunedPage } from './convertPrunedPage';
+import { convertWholePage } from './convertWholePage';
+
+/** Pages can redefine DOM and built-in methods, so any step may throw on some page. */
+function runOptionalStep<Result>(step: () => Result): Result | null {
+  try {
+    return step();
+  } catch (error) {
+    if (error instanceof ConversionError) throw error;
+    return null;
+  }
+}
 
 /**
  * Returns the article of `document` without altering it, or `null` when it has too little text.
@@ -12,20 +23,11 @@ import { readChapterLinks } from './chapters/readChapterLinks';
  */
 export function extractArticle(document: Document): ExtractedArticle | null {
   assertPageWithinLimits(document);
-  const article = new Readability(document.cloneNode(true) as Document).parse();
-  const textLength = article?.textContent?.trim().length ?? 0;
-  if (!article?.content || textLength < MIN_ARTICLE_TEXT_LENGTH) return null;
+  const chapterLinks = runOptionalStep(() => readChapterLinks(document)) ?? [];
+  if (chapterLinks.length > MAX_CHAPTER_LINK_COUNT) throw new ConversionError('tooManyChapters');
 
-  return {
-    title: article.title ?? '',
-    byline: article.byline ?? null,
-    siteName: article.siteName ?? null,
-    language: article.lang ?? null,
-    textDirection: article.dir === 'rtl' ? 'rtl' : 'ltr',
-    publishedAt: article.publishedTime ?? null,
-    leadImageUrl:
-      document.querySelector<HTMLMetaElement>('meta[property="og:image"]')?.content ?? null,
-    contentHtml: article.content,
-    chapterLinks: readChapterLinks(document),
-  };
+  const page =
+    runOptionalStep(() => convertPrunedPage(document)) ??
+    runOptionalStep(() => convertWholePage(document));
+  return page && { ...page, chapterLinks };
 }

@@ -10,3 +10,47 @@ export function getText(node: Node | null | undefined): string {
 export function getNames(element: Element): string {
   return `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;
 }
+
+/** Returns `text` in lower case, with one space for each run of punctuation and symbols. */
+export function normalizeWords(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[\s!-/:-@[-`{-~«·»\u2010-\u2bff＜＞：｜]+/g, ' ')
+    .trim();
+}
+
+export function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+export function createPhraseSet(phrases: string): Set<string> {
+  return new Set(phrases.split(',').map(collapseWhitespace));
+}
+
+const NAMED_ENTITIES = new Map(
+  Object.entries({
+    amp: '&',
+    apos: "'",
+    gt: '>',
+    hellip: '…',
+    ldquo: '“',
+    lsquo: '‘',
+    lt: '<',
+    mdash: '—',
+    nbsp: ' ',
+    ndash: '–',
+    quot: '"',
+    rdquo: '”',
+    rsquo: '’',
+  })
+);
+const MAX_CODE_POINT = 0x10ffff;
+
+/** Decodes common character references without the HTML parser, which Trusted Types can forbid. */
+export function decodeEntities(text: string): string {
+  return text.replace(/&(?:#(\d+|x[\da-f]+)|([a-z]+));/gi, (reference, number, name) => {
+    if (name) return NAMED_ENTITIES.get(name) ?? reference;
+    const codePoint = Number(`0${number}`);
+    return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : reference;
+  });
+}

@@ -1,3 +1,5 @@
+import { createWordSet, normalizeWords } from '@/page-scripts/extraction/text';
+
 export type Direction = 'next' | 'previous';
 
 /** A `word` label says only the direction, and a `prefix` label continues with a title. */
@@ -8,62 +10,74 @@ export interface DirectionLabel {
   kind: LabelKind;
 }
 
-function joinAlternatives(alternatives: string): string {
-  return `(?:${alternatives.trim().split(/\s+/).join('|')})`;
+const CHINESE_UNITS = [...'页頁章节節篇话話'].flatMap((unit) => [unit, `一${unit}`]);
+const JAPANESE_UNITS = ['', 'ページ', '話', '章', '記事', 'エピソード'].flatMap((unit) => [
+  unit,
+  `${unit}へ`,
+  `の${unit}`,
+  `の${unit}へ`,
+]);
+const KOREAN_UNITS = ['', '페이지', '화', '장', '글'];
+
+/** Returns the words that languages without spaces form from a direction and a unit. */
+function joinUnits(direction: string, units: string[]): string {
+  return units.map((unit) => direction + unit).join(' ');
 }
 
-const NOUN = joinAlternatives(`
-  page chapter chap ch part episode section lesson posts? entry entries articles? story results?
-  \\d+ p[aá]gina cap[ií]tulo parte chapitre partie seite kapitel teil capitolo hoofdstuk strona
-  rozdział sida side str[aá]nk?a kapitola sayfa bölüm halaman bab trang chương страница глава часть
-  сторінка розділ σελίδα κεφάλαιο الصفحة الفصل صفحه فصل ה?עמוד ה?פרק अध्याय पृष्ठ
+function mapDirections(nextWords: string, previousWords: string): Map<string, Direction> {
+  const directions = new Map<string, Direction>();
+  for (const word of createWordSet(nextWords)) directions.set(word, 'next');
+  for (const word of createWordSet(previousWords)) directions.set(word, 'previous');
+  return directions;
+}
+
+const DIRECTION_WORDS = mapDirections(
+  `next older siguiente siguientes próximo próxima seguinte suivant suivante suivants weiter vor
+  vorwärts nächste nächster nächstes successivo successiva avanti prossimo prossima volgende następna
+  następny następne dalej nästa næste neste seuraava další následující következő următorul următoarea
+  sonraki ileri berikutnya selanjutnya sau tiếp след следующая следующий следующие далее дальше
+  вперед вперёд наступна наступний далі επόμενο επόμενη التالي التالية بعد بعدی הבא अगला ถัดไป
+  หน้าถัดไป ตอนถัดไป ตอนต่อไป ${joinUnits('下', CHINESE_UNITS)} ${joinUnits('后', CHINESE_UNITS)}
+  ${joinUnits('次', JAPANESE_UNITS)} ${joinUnits('다음', KOREAN_UNITS)}`,
+  `prev previous newer anterior anteriores précédent précédente précédents zurück vorherige
+  vorheriger vorheriges vorige precedente indietro poprzednia poprzedni poprzednie wstecz föregående
+  forrige edellinen předchozí előző önceki sebelumnya trước пред предыдущая предыдущий предыдущие
+  назад попередня попередній προηγούμενο προηγούμενη السابق السابقة قبل قبلی הקודם पिछला ก่อนหน้า
+  หน้าก่อนหน้า ตอนก่อนหน้า ${joinUnits('上', CHINESE_UNITS)} ${joinUnits('前', CHINESE_UNITS)}
+  ${joinUnits('前', JAPANESE_UNITS)} ${joinUnits('이전', KOREAN_UNITS)}`
+);
+const ARROWS = mapDirections('> › → ⟩ ❯ ▶ ► ＞ -> -->', '< ‹ ← ⟨ ❮ ◀ ◄ ＜ <- <--');
+const DOUBLE_ARROWS = mapDirections('» >> ≫', '« << ≪');
+
+/** Words that accompany a direction: what it moves by, and "go to the". */
+const UNIT_WORDS = createWordSet(`
+  go to the page chapter chap ch part episode section lesson post posts entry entries article
+  articles story results página pagina capítulo parte chapitre partie seite kapitel teil capitolo
+  hoofdstuk strona rozdział sida side stránka kapitola sayfa bölüm halaman bab trang chương theo
+  страница глава часть сторінка розділ σελίδα κεφάλαιο الصفحة الفصل صفحه فصل עמוד העמוד פרק הפרק अध्याय
+  पृष्ठ 페이지 화 장 글
 `);
+const MAX_PHRASE_WORD_COUNT = 6;
 
-const WORDS: Record<Direction, string> = {
-  next: joinAlternatives(`
-    next older forward siguientes? pr[oó]xim[oa] seguinte suivante?s? weiter vor vorwärts
-    nächste[rs]? successiv[oa] avanti prossim[oa] volgende następn[aye] dalej nästa næste neste
-    seuraava další následující következő următoa?r(?:ul|ea)? sonraki ileri berikutnya selanjutnya sau
-    tiếp(?:\\stheo)? след(?:ующ(?:ая|ий|ие))? далее дальше впер[её]д наступн(?:а|ий) далі επόμεν[οη]
-    التالية? بعدی? הבא अगला ถัดไป (?:หน้า|ตอน)(?:ถัดไป|ต่อไป) [下后後]一?[页頁章节節篇话話]
-    次(?:へ|の?(?:ページ|話|章|記事|エピソード|\\d+件)へ?)? 다음\\s?(?:페이지|화|장|글)?
-  `),
-  previous: joinAlternatives(`
-    prev(?:ious)? newer anterior(?:es)? précédente?s? zurück vorherige[rs]? vorige precedente indietro
-    poprzedni[ae]? wstecz föregående forrige edellinen předchozí előző önceki sebelumnya trước
-    пред(?:ыдущ(?:ая|ий|ие))? назад попередн(?:я|ій) προηγούμεν[οη] السابقة? قبلی? הקודם पिछला
-    (?:หน้า|ตอน)?ก่อนหน้า [上前]一?[页頁章节節篇话話]
-    前(?:へ|の?(?:ページ|話|章|記事|エピソード|\\d+件)へ?)? 이전\\s?(?:페이지|화|장|글)?
-  `),
-};
-
-const ARROWS: Record<Direction, { single: RegExp; double: RegExp }> = {
-  next: { single: /^(?:[>›→⟩❯▶►＞]|-+>)$/, double: /^(?:»|>>|≫)$/ },
-  previous: { single: /^(?:[<‹←⟨❮◀◄＜]|<-+)$/, double: /^(?:«|<<|≪)$/ },
-};
-
-const PATTERNS = (['next', 'previous'] as const).map((direction) => ({
-  direction,
-  phrase: new RegExp(`^(?:go to (?:the )?)?(${NOUN} )?${WORDS[direction]}( ${NOUN})*( |$)`),
-}));
+function isUnitWord(word: string): boolean {
+  return UNIT_WORDS.has(word) || Number(word) > 0;
+}
 
 /** Reads labels such as "Next chapter", "« Zurück", "次のページ" and "›". */
 export function parseDirectionLabel(label: string): DirectionLabel | null {
-  const words = label
-    .toLowerCase()
-    .replace(/[\s!-/:-@[-`{-~«»\u2010-\u2bff＜＞：]+/g, ' ')
-    .trim();
-  for (const { direction, phrase } of PATTERNS) {
-    if (ARROWS[direction].single.test(label)) return { direction, kind: 'arrow' };
-    if (ARROWS[direction].double.test(label)) return { direction, kind: 'doubleArrow' };
-    const match = phrase.exec(words);
-    if (!match) continue;
-    const [matchedText, leadingNoun, trailingNoun] = match;
-    if (matchedText === words) return { direction, kind: 'word' };
-    // Without a noun or a colon, the word may begin a headline: "Next year's harvest".
-    if (leadingNoun || trailingNoun || /^\S+ ?[:：]/.test(label)) {
-      return { direction, kind: 'prefix' };
-    }
-  }
-  return null;
+  const arrowDirection = ARROWS.get(label) ?? DOUBLE_ARROWS.get(label);
+  if (arrowDirection)
+    return { direction: arrowDirection, kind: ARROWS.has(label) ? 'arrow' : 'doubleArrow' };
+
+  const words = normalizeWords(label).split(' ', MAX_PHRASE_WORD_COUNT);
+  let index = 0;
+  while (UNIT_WORDS.has(words[index])) index++;
+  const direction = DIRECTION_WORDS.get(words[index]);
+  if (!direction) return null;
+  if (words.slice(index + 1).every(isUnitWord)) return { direction, kind: 'word' };
+  // Without a unit or a colon, the word may be part of a headline: "Next year's harvest".
+  const hasUnit = [words[index - 1], words[index + 1]].some(
+    (word) => UNIT_WORDS.has(word) && word.length > 3
+  );
+  return hasUnit || /^\S+ ?[:：]/.test(label) ? { direction, kind: 'prefix' } : null;
 }

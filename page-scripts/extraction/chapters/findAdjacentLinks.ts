@@ -8,102 +8,132 @@ import { computeNumberStep, getPageKey, resolveSiteUrl } from './pageUrls';
 const MIN_SCORE = 4;
 const REL_SCORE = 5;
 const LABEL_SCORES: Record<LabelKind, number> = { word: 5, prefix: 4, arrow: 3, doubleArrow: 2 };
-const NAME_SCORE = 3;
+const NAME_SCORE = 2;
 const PAGER_SCORE = 2;
 const NUMBER_STEP_SCORE = 2;
 const PAGER_ANCESTOR_COUNT = 4;
-const MAX_LABEL_LENGTH = 150;
+const MAX_LABEL_LENGTH = 40;
 
-const NEXT_NAME = /next(?!js|gen)/i;
+const NEXT_NAME = /(?:^|[^_])next(?!js|gen)/i;
 const PREVIOUS_NAME = /prev(?!iew|ent)/i;
 const END_NAME = /(?:^|[^a-z])(?:last|first)(?![a-z])/i;
-const PAGER_NAME = /pagin|pager|paging|pages|page-?(?:nav|link|num|list)|(?:chapter|post)[-_]?nav/i;
+const PAGER_NAME = /pagin|pager|paging|pages|page-?(?:nav|link|num|list)|(?:chapter|post)[-_]?nav/;
 /** Controls whose "next" moves something other than the article. */
-const WIDGET_NAME = /carousel|slider|swiper|slick|calendar|lightbox|comments?[-_](?:nav|pag)/i;
+const WIDGET_NAME = /carousel|slider|swiper|slick|calendar|lightbox|comments?[-_](?:nav|pag)/;
 
 interface Evidence {
-  direction: Direction;
+  link: Element;
+  /** `null` for a bare page number, whose direction follows from its URL. */
+  direction: Direction | null;
   score: number;
 }
 
-function parseDirectionName(names: string, score: number): Evidence | null {
+function readLabelEvidence(link: Element): Evidence | null {
+  const text = link.textContent.trim();
+  // Icons and numbers have their meaning in an attribute.
+  const labels =
+    text.length > 3
+      ? [text]
+      : [
+          link.getAttribute('aria-label'),
+          link.getAttribute('title'),
+          link.querySelector('img')?.alt,
+          text,
+        ];
+  for (const label of labels) {
+    const parsed = label && parseDirectionLabel(label.slice(0, MAX_LABEL_LENGTH));
+    if (parsed) return { link, direction: parsed.direction, score: LABEL_SCORES[parsed.kind] };
+  }
+  return text.length <= 4 && Number(text) > 0 ? { link, direction: null, score: 0 } : null;
+}
+
+function readNameEvidence(link: Element | null, names: string, score: number): Evidence | null {
   const isNext = NEXT_NAME.test(names);
-  if (isNext === PREVIOUS_NAME.test(names)) return null;
-  return { direction: isNext ? 'next' : 'previous', score };
+  if (!link || isNext === PREVIOUS_NAME.test(names)) return null;
+  return { link, direction: isNext ? 'next' : 'previous', score };
 }
 
-function readLabelEvidence(link: Element, text: string): Evidence | null {
-  const imageAlt = text ? null : link.querySelector('img')?.getAttribute('alt');
-  for (const label of [
-    text,
-    link.getAttribute('aria-label'),
-    link.getAttribute('title'),
-    imageAlt,
-  ]) {
-    if (!label || label.length > MAX_LABEL_LENGTH) continue;
-    const parsed = parseDirectionLabel(label);
-    if (parsed) return { direction: parsed.direction, score: LABEL_SCORES[parsed.kind] };
-  }
-  return null;
+/** Returns the link that `element` is, is the icon of, or wraps alone. */
+function findNamedLink(element: Element): Element | null {
+  const links = element.getElementsByTagName('a');
+  return element.closest('a') ?? (links[1] ? null : (links[0] ?? null));
 }
 
-function readNameEvidence(link: Element, text: string): Evidence | null {
-  const wrapper = link.parentElement;
-  const isOnlyChild = !link.previousElementSibling && !link.nextElementSibling;
-  const icon = text ? null : link.firstElementChild;
-  return (
-    parseDirectionName(getNames(link), NAME_SCORE) ??
-    (wrapper && isOnlyChild ? parseDirectionName(getNames(wrapper), NAME_SCORE) : null) ??
-    (icon ? parseDirectionName(getNames(icon), NAME_SCORE) : null)
-  );
+/** Returns the evidence for each link, strongest kind first. */
+function collectEvidence(document: Document): Evidence[][] {
+  const evidenceByLink = new Map<Element, Evidence[]>();
+  const addEvidence = (evidence: Evidence | null) => {
+    if (!evidence) return;
+    const others = evidenceByLink.get(evidence.link) ?? [];
+    if (others.length < 3) evidenceByLink.set(evidence.link, [...others, evidence]);
+  };
+
+  document.querySelectorAll('a[href]').forEach((link) => addEvidence(readLabelEvidence(link)));
+  const namedLinks = new Set<Element | null>();
+  document
+    .querySelectorAll('[rel~=next], [rel*=prev], [class*=next i], [class*=prev i]')
+    .forEach((element) => {
+      addEvidence(readNameEvidence(element, element.getAttribute('rel') ?? '', REL_SCORE));
+      const link = findNamedLink(element);
+      const evidence = namedLinks.has(link)
+        ? null
+        : readNameEvidence(link, getNames(element), NAME_SCORE);
+      if (evidence) namedLinks.add(link);
+      addEvidence(evidence);
+    });
+  return [...evidenceByLink.values()];
 }
 
-function getAncestorNames(link: Element): string {
-  let names = '';
-  let element: Element | null = link;
-  for (let level = 0; element && level <= PAGER_ANCESTOR_COUNT; level++) {
-    if (element.localName !== 'body') names += ` ${getNames(element)}`;
-    element = element.parentElement;
-  }
-  return names;
-}
-
-function scoreLink(link: Element, pageUrl: URL): (ChapterLink & { score: number }) | null {
-  const text = getText(link);
-  const evidence = [
-    parseDirectionName(link.getAttribute('rel') ?? '', REL_SCORE),
-    readLabelEvidence(link, text),
-    readNameEvidence(link, text),
-  ].filter((item) => item !== null);
-  const isPageNumber = /^\d{1,4}$/.test(text);
-  if (evidence.length === 0 && !isPageNumber) return null;
-
+function scoreLink(evidence: Evidence[], pageUrl: URL) {
+  const [{ link, direction }] = evidence;
   const url = resolveSiteUrl(link.getAttribute('href') ?? '', link.ownerDocument);
   if (!url || getPageKey(url) === getPageKey(pageUrl)) return null;
   const ancestorNames = getAncestorNames(link);
   if (WIDGET_NAME.test(ancestorNames)) return null;
 
   const numberStep = computeNumberStep(pageUrl, url);
-  const relation = evidence[0]?.direction ?? (numberStep === 1 ? 'next' : 'previous');
+  const relation = direction ?? (numberStep === 1 ? 'next' : 'previous');
   let score = 0;
   for (const item of evidence) if (item.direction === relation) score += item.score;
   if (PAGER_NAME.test(ancestorNames)) score += PAGER_SCORE;
   if (numberStep === (relation === 'next' ? 1 : -1)) score += NUMBER_STEP_SCORE;
   else if (END_NAME.test(getNames(link))) score -= NAME_SCORE;
+  // A link that readers can see keeps the state of the page, and has a title.
+  if (link.localName === 'link') score = MIN_SCORE;
+  return { link, url: url.href, relation, score };
+}
 
-  const title = /\p{L}/u.test(text) ? text : collapseWhitespace(link.getAttribute('title'));
-  return { title, url: url.href, relation, score };
+function getAncestorNames(link: Element): string {
+  let names = '';
+  let element: Element | null = link;
+  for (let level = 0; element && level <= PAGER_ANCESTOR_COUNT; level++) {
+    if (element.matches('head, body')) break;
+    names += ` ${getNames(element)}`;
+    element = element.parentElement;
+  }
+  return names.toLowerCase();
+}
+
+/** Returns the target's title when the link has one beside its label, and else the label. */
+function readLinkTitle(link: Element): string {
+  const walker = link.ownerDocument.createTreeWalker(link, NodeFilter.SHOW_TEXT);
+  let title = '';
+  while (walker.nextNode()) {
+    const text = getText(walker.currentNode);
+    if (text.length > title.length) title = text;
+  }
+  return /\p{L}/u.test(title) ? title : collapseWhitespace(link.getAttribute('title'));
 }
 
 /** Returns at most one `previous` link and one `next` link, in that order. */
 export function findAdjacentLinks(document: Document, pageUrl: URL): ChapterLink[] {
-  const candidates = [...document.querySelectorAll('a[href], link[rel=next], link[rel^=prev]')]
-    .flatMap((link) => scoreLink(link, pageUrl) ?? [])
+  const candidates = collectEvidence(document)
+    .flatMap((evidence) => scoreLink(evidence, pageUrl) ?? [])
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((left, right) => right.score - left.score);
 
   return (['previous', 'next'] as const).flatMap((relation) => {
     const best = candidates.find((candidate) => candidate.relation === relation);
-    return best ? [{ title: best.title, url: best.url, relation }] : [];
+    return best ? [{ title: readLinkTitle(best.link), url: best.url, relation }] : [];
   });
 }

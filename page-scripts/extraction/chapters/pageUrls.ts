@@ -8,7 +8,9 @@ function getSiteHostname(url: URL): string {
 
 /** Resolves `reference` without its fragment, or returns `null` when it leaves the site. */
 export function resolveSiteUrl(reference: string, document: Document): URL | null {
-  const url = parseHttpUrl(reference, document.baseURI);
+  // Script-driven links have no real target, and must not resolve to the page's base element.
+  const isSamePage = reference === '' || reference.startsWith('#');
+  const url = parseHttpUrl(reference, isSamePage ? document.URL : document.baseURI);
   if (!url || getSiteHostname(url) !== getSiteHostname(new URL(document.URL))) return null;
   if (!/^#[/!]./.test(url.hash)) url.hash = '';
   return url;

@@ -1,0 +1,3 @@
+import type { ExtractedArticle } from '@/lib/article/extractionProtocol';
+
+export type ConvertedPage = Omit<ExtractedArticle, 'chapterLinks'>;

@@ -1,0 +1,36 @@
+import { createPhraseSet, normalizeWords } from '@/page-scripts/extraction/text';
+import type { PageNode } from '@/page-scripts/extraction/tree/PageNode';
+
+import { getBlockText, isMostlyLinks, isRichBlock } from './blockText';
+
+const MAX_LABEL_LENGTH = 40;
+const MAX_CROSS_LINK_LENGTH = 250;
+const INTERFACE_LABELS = createPhraseSet(`
+  ad, advert, advertisement, sponsored, anzeige, werbung, publicité, publicidad, publicidade,
+  pubblicità, iklan, реклама, 广告, 広告, 광고, article continues below, story continues below,
+  continue reading, continue reading below, advertisement continue reading below, show more,
+  show less, show caption, hide caption, back to top, table of contents
+`);
+const CROSS_LINK_LABELS = createPhraseSet(`
+  related, related article, related articles, related post, related reading, related story, read,
+  read more, read also, read next, also read, also see, see also, see more, recommended, more,
+  don t miss, you may also like, you might also like, lesen sie auch, lire aussi, à lire aussi,
+  lee también, leia também, leggi anche, baca juga, читайте также
+`);
+const SLIDE_COUNTER = /^(?:image |photo |slide )?\d+ ?of ?\d+$/;
+
+function isInterruption(block: PageNode): boolean {
+  if (isRichBlock(block)) return false;
+  if (isMostlyLinks(block) && block.textLength <= MAX_CROSS_LINK_LENGTH) {
+    const [label] = getBlockText(block).split(':');
+    if (CROSS_LINK_LABELS.has(normalizeWords(label))) return true;
+  }
+  if (block.textLength > MAX_LABEL_LENGTH) return false;
+  const words = normalizeWords(getBlockText(block));
+  return INTERFACE_LABELS.has(words) || SLIDE_COUNTER.test(words);
+}
+
+/** Drops labels such as "Advertisement" and links such as "Read also: …" between paragraphs. */
+export function dropInterruptions(blocks: PageNode[]): PageNode[] {
+  return blocks.filter((block) => !isInterruption(block));
+}

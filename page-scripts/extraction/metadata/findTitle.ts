@@ -1,0 +1,85 @@
+import { collapseWhitespace, normalizeWords } from '@/page-scripts/extraction/text';
+
+import type { SiteNameMatcher } from './siteNames';
+
+const TITLE_SEPARATOR = / [-–—·•»]+ | :: | ?[|｜] ?/g;
+/** A word, or one character of a script that is written without spaces. */
+const WORD = /[\u2e80-\u9fff]|[^\s\u2e80-\u9fff]+/g;
+const HEADING_RULES = [
+  // An h1 is usually the headline, even when search engines are given other words.
+  { selector: 'h1', minSimilarity: 0.3 },
+  { selector: 'h2, h3', minSimilarity: 0.7 },
+];
+const MAX_CANDIDATE_COUNT = 20;
+
+export interface Title {
+  text: string;
+  /** The element that shows the title on the page. */
+  heading: Element | null;
+}
+
+function collectWords(text: string): Set<string> {
+  return new Set(normalizeWords(text).match(WORD));
+}
+
+/** Returns the Dice coefficient of two sets, from 0 to 1. */
+function computeSimilarity(left: Set<string>, right: Set<string>): number {
+  const sharedCount = [...left].filter((word) => right.has(word)).length;
+  return sharedCount && (2 * sharedCount) / (left.size + right.size);
+}
+
+/** `expectsSuffix` also removes a short last part that is not a known name of the site. */
+function removeSiteName(
+  title: string,
+  isSiteName: SiteNameMatcher,
+  expectsSuffix: boolean
+): string {
+  const separators = [...title.matchAll(TITLE_SEPARATOR)];
+  if (separators.length === 0) return title;
+  const [first, last] = [separators[0], separators[separators.length - 1]];
+  if (isSiteName(title.slice(0, first.index))) return title.slice(first.index + first[0].length);
+  const [head, tail] = [title.slice(0, last.index), title.slice(last.index + last[0].length)];
+  return isSiteName(tail) || (expectsSuffix && tail.length < head.length) ? head : title;
+}
+
+function readHeadingText(node: Node): string {
+  if (node.nodeType === Node.TEXT_NODE) return (node as Text).data;
+  if (node.nodeType !== Node.ELEMENT_NODE) return '';
+  const element = node as Element;
+  if (element.matches('script, noscript, style, svg, button, .headerlink')) return '';
+  const text = Array.from(element.childNodes, readHeadingText).join('');
+  return element.matches('br, div, p') ? ` ${text} ` : text;
+}
+
+function isHomeLink(heading: Element): boolean {
+  const link = heading.closest('a') ?? heading.querySelector('a');
+  return link?.pathname === '/' && link.search === '' && link.hash === '';
+}
+
+/** Returns the headline that readers see: the heading closest to a title that the page declares. */
+export function findTitle(
+  document: Document,
+  declaredTitles: string[],
+  isSiteName: SiteNameMatcher
+): Title {
+  const titles = [
+    ...declaredTitles.map((title) => removeSiteName(title, isSiteName, false)),
+    removeSiteName(collapseWhitespace(document.title), isSiteName, true),
+  ];
+  const titleWords = titles.map(collectWords);
+
+  for (const { selector, minSimilarity } of HEADING_RULES) {
+    const [best] = [...document.querySelectorAll(selector)]
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map((heading) => {
+        const text = collapseWhitespace(readHeadingText(heading));
+        const words = collectWords(text);
+        const similarity = Math.max(...titleWords.map((other) => computeSimilarity(words, other)));
+        return { text, heading, similarity };
+      })
+      .filter(({ text, heading }) => !isSiteName(text) && !isHomeLink(heading))
+      .sort((left, right) => right.similarity - left.similarity);
+    if (best && best.similarity >= minSimilarity) return { text: best.text, heading: best.heading };
+  }
+  return { text: titles.find((title) => !isSiteName(title)) ?? titles[0], heading: null };
+}

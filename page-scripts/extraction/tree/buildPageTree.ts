@@ -1,0 +1,123 @@
+import { isLineNumberTable } from '@/page-scripts/extraction/markup/code';
+import { isFormulaElement } from '@/page-scripts/extraction/markup/math';
+import { createWordSet } from '@/page-scripts/extraction/text';
+
+import { classifyElement } from './classifyElement';
+import { createClassClassifier, type ElementKind } from './classifyNames';
+import { createNode, HEADING_TAGS, type PageChild, type PageNode } from './PageNode';
+
+const SKIPPED_TAGS = createWordSet(`
+  canvas datalist dialog input label link map menu meta nav script select source style svg template
+  textarea title
+`);
+const STANDARD_TAGS = new Map(
+  Object.entries({
+    'amp-img': 'img',
+    audio: 'embed',
+    iframe: 'embed',
+    noscript: 'img',
+    object: 'embed',
+    strike: 's',
+    tt: 'code',
+    video: 'embed',
+  })
+);
+/** Inside these, a name such as `author` or `comment` describes a part of the article's own text. */
+const TEXT_TAGS = createWordSet('blockquote code figcaption h1 h2 h3 h4 h5 h6');
+/** Boilerplate with fewer paragraphs cannot be a misnamed article, so it is not even read. */
+const MIN_ARTICLE_PARAGRAPH_COUNT = 4;
+
+function mayHoldArticle(element: Element): boolean {
+  return element.querySelectorAll('p, br').length >= MIN_ARTICLE_PARAGRAPH_COUNT;
+}
+
+function isInSentence(element: Element): boolean {
+  const hasText = (node: Node | null) =>
+    node?.nodeType === Node.TEXT_NODE && (node as Text).data.trim().length > 3;
+  return (
+    element.matches('a, span, em, i, b, strong, cite') &&
+    (hasText(element.previousSibling) || hasText(element.nextSibling))
+  );
+}
+
+/** A button holds content when it zooms a picture or asks the question of an accordion. */
+function isContentButton(button: Element): boolean {
+  return (
+    button.querySelector('img, h2, h3, h4') !== null || button.textContent.trim().endsWith('?')
+  );
+}
+
+function getNodeTag(element: Element, tag: string, kind: ElementKind): string {
+  if (tag === 'a' && !element.hasAttribute('href')) return 'span';
+  if (tag === 'table' && isLineNumberTable(element)) return 'pre';
+  const isCaption =
+    kind === 'caption' &&
+    element.matches('div, p, span, small') &&
+    !element.querySelector('img, h1, h2, h3, p + p') &&
+    !isInSentence(element);
+  return isCaption ? 'figcaption' : (STANDARD_TAGS.get(tag) ?? tag);
+}
+
+/**
+ * Builds the tree of the visible content of `root`, without `excludedElements`, the title, comments
+ * and small boilerplate. No ancestor of `titleHeading` counts as comments or boilerplate.
+ */
+export function buildPageTree(
+  root: Element,
+  excludedElements: Set<Element>,
+  titleHeading: Element | null
+): PageNode {
+  const classifyClass = createClassClassifier();
+
+  function buildChildren(parent: Element, isInText: boolean): PageChild[] {
+    const children: PageChild[] = [];
+    for (let child = parent.firstChild; child; child = child.nextSibling) {
+      const { nodeType } = child;
+      if (nodeType === TEXT_NODE) children.push((child as Text).data);
+      const node = nodeType === ELEMENT_NODE && buildNode(child as Element, isInText);
+      if (node) children.push(node);
+    }
+    return children;
+  }
+
+  function buildNode(element: Element, isInText: boolean): PageNode | null {
+    const pageTag = element.localName;
+    if (isFormulaElement(element, pageTag)) return createNode(element, 'math', []);
+    if (SKIPPED_TAGS.has(pageTag) || element === titleHeading || excludedElements.has(element)) {
+      return null;
+    }
+    if (pageTag === 'button' && !element.closest('h2, h3, h4') && !isContentButton(element))
+      return null;
+
+    const className = element.getAttribute('class');
+    const kind = classifyElement(
+      element,
+      pageTag,
+      className ? classifyClass(className) : 'content'
+    );
+    if (kind === 'hidden') return null;
+    if (kind === 'formula') return createNode(element, 'math', []);
+    const isBoilerplate =
+      (kind === 'boilerplate' || kind === 'discussion') &&
+      !(
+        isInText ||
+        HEADING_TAGS.has(pageTag) ||
+        isInSentence(element) ||
+        element.contains(titleHeading)
+      );
+    if (isBoilerplate && (kind === 'discussion' || !mayHoldArticle(element))) return null;
+
+    const tag = getNodeTag(element, pageTag, kind);
+    if (tag === 'img' || tag === 'embed') return createNode(element, tag, []);
+    if (tag === 'pre') return createNode(element, tag, [element.textContent]);
+    return createNode(
+      element,
+      tag,
+      buildChildren(element, isInText || TEXT_TAGS.has(tag)),
+      isBoilerplate
+    );
+  }
+
+  const { TEXT_NODE, ELEMENT_NODE } = Node;
+  return createNode(root, 'div', buildChildren(root, root.localName !== 'body'));
+}
