@@ -10,6 +10,7 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppFonts } from '@/components/ui/useAppFonts';
 import { useToastLifecycle } from '@/components/ui/useToastLifecycle';
+import { useForegroundSync } from '@/hooks/useForegroundSync';
 import { useStores } from '@/hooks/useStores';
 import { loadStartupData, startBackgroundWork } from '@/store/startStores';
 
@@ -23,6 +24,7 @@ export default function RootLayout() {
   const isReady = useAppFonts() && isDataLoaded;
   useIncognitoProtection();
   useToastLifecycle();
+  useForegroundSync();
 
   useEffect(() => {
     void loadStartupData(stores).then(() => setIsDataLoaded(true));

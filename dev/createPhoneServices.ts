@@ -1,5 +1,8 @@
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
+import { createFakeSyncDirectory } from '@/dev/fakes/createFakeSyncDirectory';
+import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
 import { createNativeServices } from '@/services/native/createNativeServices';
+import { expoCrypto } from '@/services/native/expoCrypto';
 import type { Services } from '@/services/Services';
 
 /** Returns the services of a development build on a phone. */
@@ -7,5 +10,6 @@ export function createPhoneServices(): Services {
   return {
     ...createNativeServices(),
     summarizer: createFakeSummarizer(),
+    syncStore: createBatchSyncStore('cloud', createFakeSyncDirectory(), expoCrypto),
   };
 }

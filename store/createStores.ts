@@ -16,6 +16,7 @@ import { createPreferencesStore } from './preferencesStore';
 import { createReadingPositionsStore } from './readingPositionsStore';
 import { createSearchIndexStore } from './searchIndexStore';
 import type { StoreContext } from './StoreContext';
+import { createSyncControlStore } from './sync/syncControlStore';
 import { createToastStore } from './toastStore';
 import { createVisitsStore } from './visitsStore';
 
@@ -49,6 +50,7 @@ export function createStores(services: CoreServices) {
     notebook: createNotebookStore(context),
     readingPositions,
     searchIndex,
+    sync: createSyncControlStore({ ...context, images, library }),
     visits: createVisitsStore(context),
   };
 }

@@ -1,4 +1,5 @@
 import type { Stores } from './createStores';
+import { scheduleSync } from './sync/scheduleSync';
 
 /** Loads what the first screen needs. */
 export async function loadStartupData(stores: Stores): Promise<void> {
@@ -33,4 +34,6 @@ export async function startBackgroundWork(stores: Stores): Promise<void> {
 
   stores.network.subscribe(() => void stores.images.getState().downloadImages());
   void stores.images.getState().downloadImages();
+
+  void scheduleSync(stores);
 }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FloatingBar } from '@/components/ui/FloatingBar';
 import { SPACING } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { readerStrings } from '@/constants/strings/reader';
@@ -25,7 +24,7 @@ export function PreviewBar({ onDiscard }: { onDiscard(): void }) {
   const [savePreview, isSaving] = useExclusiveAction(() => saveContent(content));
 
   return (
-    <FloatingBar style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.text}>
         <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {strings.title}
@@ -49,7 +48,7 @@ export function PreviewBar({ onDiscard }: { onDiscard(): void }) {
         style={styles.saveButton}
       />
       {replaceDialog}
-    </FloatingBar>
+    </View>
   );
 }
 

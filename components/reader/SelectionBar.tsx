@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FloatingBar } from '@/components/ui/FloatingBar';
 import { SPACING } from '@/constants/layout';
 import { MAX_NOTE_TEXT_LENGTH } from '@/constants/limits';
 import { commonStrings } from '@/constants/strings/common';
@@ -51,7 +50,7 @@ export function SelectionBar({ selection, onOpenSheet }: Props) {
   }
 
   return (
-    <FloatingBar role="toolbar" style={styles.bar}>
+    <View role="toolbar" style={styles.bar}>
       <BarButton icon="create-outline" label={notebookStrings.saveToNotebook} onPress={startNote} />
       {canSummarize && (
         <BarButton
@@ -61,7 +60,7 @@ export function SelectionBar({ selection, onOpenSheet }: Props) {
         />
       )}
       <BarButton icon="copy-outline" label={commonStrings.copy} onPress={copyPassage} />
-    </FloatingBar>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { SyncCard } from '@/components/sync/SyncCard';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <AppearanceCard />
         <BrowsingCard />
+        <SyncCard />
         <AboutCard />
         <AppText variant="caption" isCentered>
           {settingsStrings.version(Constants.expoConfig?.version ?? '')}

@@ -1,9 +1,11 @@
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
+import { createFakeSyncDirectory } from '@/dev/fakes/createFakeSyncDirectory';
 import { createFakeWebsiteData } from '@/dev/fakes/createFakeWebsiteData';
 import { writeSampleHistory } from '@/dev/samples/sampleHistory';
 import { writeSampleLibrary } from '@/dev/samples/writeSampleLibrary';
+import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
 import { createHttpClient } from '@/services/createHttpClient';
 import { expoCrypto } from '@/services/native/expoCrypto';
 import type { Services } from '@/services/Services';
@@ -39,6 +41,11 @@ export async function createBrowserServices(): Promise<Services> {
     networkStatus,
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
     summarizer: createFakeSummarizer(parameters.get('summarizer')),
+    syncStore: createBatchSyncStore(
+      parameters.has('androidBackup') ? 'backup' : 'cloud',
+      createFakeSyncDirectory(parameters.get('sync')),
+      expoCrypto
+    ),
     websiteData: createFakeWebsiteData(parameters.get('incognito') !== 'unsupported'),
     WebView: createFrameWebView(networkStatus.isOnline),
   };

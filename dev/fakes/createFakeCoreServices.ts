@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { CoreServices } from '@/lib/services/CoreServices';
+import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
 
 import { createFakeHttpClient } from './createFakeHttpClient';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createFakeSummarizer } from './createFakeSummarizer';
+import { createFakeSyncDirectory } from './createFakeSyncDirectory';
 import { createFakeWebsiteData } from './createFakeWebsiteData';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage';
@@ -12,18 +14,21 @@ import { createMemorySearchIndex } from './createMemorySearchIndex';
 
 /** Returns in-memory services for tests and benchmarks, which run on Node. */
 export function createFakeCoreServices() {
+  const crypto = {
+    createUuid: (): string => randomUUID(),
+    computeDigest: async (text: string) => createHash('sha256').update(text).digest('hex'),
+  };
+
   return {
     cacheFiles: createMemoryFileSystem(),
-    crypto: {
-      createUuid: (): string => randomUUID(),
-      computeDigest: async (text: string) => createHash('sha256').update(text).digest('hex'),
-    },
+    crypto,
     documentFiles: createMemoryFileSystem(),
     httpClient: createFakeHttpClient(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
     searchIndex: createMemorySearchIndex(),
     summarizer: createFakeSummarizer(),
+    syncStore: createBatchSyncStore('cloud', createFakeSyncDirectory(), crypto),
     websiteData: createFakeWebsiteData(),
   } satisfies CoreServices;
 }

@@ -16,7 +16,12 @@ export interface LiveRecord {
 }
 
 /** What remains of a deleted record, so that the deletion reaches other devices. */
-export const tombstoneSchema = v.object({ ...liveRecordEntries, deleted: v.literal(true) });
+export const tombstoneSchema = v.object({
+  ...liveRecordEntries,
+  deleted: v.literal(true),
+  /** Set on a folder that was merged into another of the same name, so that its articles follow. */
+  mergedIntoId: v.optional(idSchema),
+});
 export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 
 export type StoredRecord<T extends LiveRecord> = T | Tombstone;
@@ -25,6 +30,11 @@ export type StoredRecord<T extends LiveRecord> = T | Tombstone;
 export function createTimestamp(previous?: { updatedAt: string }): string {
   const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
   return new Date(Math.max(Date.now(), earliestMs)).toISOString();
+}
+
+/** Stamps a change that the app derives by itself, so that any later edit by the user replaces it. */
+export function createDerivedTimestamp(previous: { updatedAt: string }): string {
+  return new Date(Date.parse(previous.updatedAt) + 1).toISOString();
 }
 
 export function updateRecord<T extends LiveRecord>(record: T, changes: Partial<T>): T {

@@ -5,6 +5,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
 import type { SearchIndex } from './SearchIndex';
 import type { Summarizer } from './Summarizer';
+import type { SyncStore } from './SyncStore';
 import type { WebsiteData } from './WebsiteData';
 
 /** The services that are not React components. Stores are created from these. */
@@ -18,5 +19,6 @@ export interface CoreServices {
   networkStatus: NetworkStatus;
   searchIndex: SearchIndex;
   summarizer: Summarizer;
+  syncStore: SyncStore;
   websiteData: WebsiteData;
 }

@@ -10,6 +10,7 @@ import { createExpoFileSystem } from './createExpoFileSystem';
 import { createExpoSearchIndex } from './createExpoSearchIndex';
 import { createNativeWebsiteData } from './createNativeWebsiteData';
 import { createNetInfoStatus } from './createNetInfoStatus';
+import { createPlatformSyncStore } from './createPlatformSyncStore';
 import { expoCrypto } from './expoCrypto';
 import { nativeAppWindow } from './nativeAppWindow';
 
@@ -24,6 +25,7 @@ export function createNativeServices(): Services {
     networkStatus: createNetInfoStatus(),
     searchIndex: createExpoSearchIndex(Paths.cache),
     summarizer: createAppleSummarizer(),
+    syncStore: createPlatformSyncStore(),
     websiteData: createNativeWebsiteData(),
     WebView,
   };

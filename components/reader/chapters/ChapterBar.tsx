@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BarButton } from '@/components/reader/BarButton';
-import { FloatingBar } from '@/components/ui/FloatingBar';
 import { readerStrings } from '@/constants/strings/reader';
 import { useOpenArticle } from '@/hooks/useOpenArticle';
 import type { ChapterLink } from '@/lib/records/article';
@@ -15,7 +14,6 @@ const strings = readerStrings.chapters;
 
 export function ChapterBar({ onOpenChapter, onOpenContents }: Props) {
   const { chapterLinks } = useOpenArticle().content.body;
-  if (chapterLinks.length === 0) return null;
 
   function createPressHandler(relation: ChapterLink['relation']) {
     const link = chapterLinks.find((candidate) => candidate.relation === relation);
@@ -23,7 +21,7 @@ export function ChapterBar({ onOpenChapter, onOpenContents }: Props) {
   }
 
   return (
-    <FloatingBar style={styles.bar}>
+    <View style={styles.bar}>
       <BarButton
         icon="chevron-back"
         label={strings.previous}
@@ -36,7 +34,7 @@ export function ChapterBar({ onOpenChapter, onOpenContents }: Props) {
         label={strings.next}
         onPress={createPressHandler('next')}
       />
-    </FloatingBar>
+    </View>
   );
 }
 
