@@ -13,18 +13,27 @@ const failingSeeds = { convergence: [] as number[], edits: [] as number[], bodie
 /** Returns whether `device` has each of `entries`, or a newer version of it. */
 function hasEveryEntry(device: Device, entries: CollectionEntry[]): boolean {
   const localEntries = getLocalEntries(device);
-  return entries.every((entry) => !isNewerRecord(entry.record, localEntries.get(getEntryKey(entry))?.record));
+  return entries.every(
+    (entry) => !isNewerRecord(entry.record, localEntries.get(getEntryKey(entry))?.record)
+  );
 }
 
 async function hasEveryBody({ articles, library }: Device): Promise<boolean> {
-  const contents = await Promise.all(articles.getState().records.map(({ id }) => library.getState().readArticleContent(id)));
-  return contents.every((content) => content?.body.contentHtml === createParagraphHtml(content?.metadata.textLength));
+  const contents = await Promise.all(
+    articles.getState().records.map(({ id }) => library.getState().readArticleContent(id))
+  );
+  return contents.every(
+    (content) => content?.body.contentHtml === createParagraphHtml(content?.metadata.textLength)
+  );
 }
 
 beforeAll(async () => {
   jest.useFakeTimers();
   const pageVersions = [1, 2, 3].flatMap((pageNumber) =>
-    [600, 700].map((textLength) => ({ url: `https://example.org/${pageNumber}`, contentHtml: createParagraphHtml(textLength + pageNumber) }))
+    [600, 700].map((textLength) => ({
+      url: `https://example.org/${pageNumber}`,
+      contentHtml: createParagraphHtml(textLength + pageNumber),
+    }))
   );
   const contents = await Promise.all(pageVersions.map(createTestContent));
 
@@ -35,9 +44,11 @@ beforeAll(async () => {
     const allDevices = [...devices, newDevice];
     const allEntries = allDevices.flatMap((device) => [...getLocalEntries(device).values()]);
 
-    if (!allDevices.every((device) => hasEveryEntry(device, allEntries))) failingSeeds.convergence.push(seed);
+    if (!allDevices.every((device) => hasEveryEntry(device, allEntries)))
+      failingSeeds.convergence.push(seed);
     if (!hasEveryEntry(devices[0], confirmedEdits)) failingSeeds.edits.push(seed);
-    if ((await Promise.all(allDevices.map(hasEveryBody))).includes(false)) failingSeeds.bodies.push(seed);
+    if ((await Promise.all(allDevices.map(hasEveryBody))).includes(false))
+      failingSeeds.bodies.push(seed);
   }
 }, HISTORY_COUNT * TIMEOUT_PER_HISTORY_MS);
 
