@@ -33,7 +33,12 @@ export function ReaderFooter({ history, isRawOnly, onOpenSheet }: Props) {
       <BottomFade />
       <FloatingBar style={styles.bar}>
         {selection && <SelectionBar selection={selection} onOpenSheet={onOpenSheet} />}
-        {hasChapterRow && <ChapterBar onOpenChapter={history.openChapter} onOpenContents={() => onOpenSheet({ kind: 'chapters' })} />}
+        {hasChapterRow && (
+          <ChapterBar
+            onOpenChapter={history.openChapter}
+            onOpenContents={() => onOpenSheet({ kind: 'chapters' })}
+          />
+        )}
         {hasChapterRow && hasPreviewRow && <Divider />}
         {hasPreviewRow && <PreviewBar onDiscard={history.goBack} />}
       </FloatingBar>

@@ -39,9 +39,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: 0,
     width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-    gap: SPACING.sm,
+    alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
 });

@@ -5,6 +5,7 @@ import { useFloatingBarOffset } from '@/hooks/useBottomBarInset';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { BottomFade } from './BottomFade';
 import { FloatingBar } from './FloatingBar';
 import { Icon } from './Icon';
 import { TAB_ITEMS, type TabNavigationProps } from './tabItems';
@@ -18,35 +19,38 @@ export function BottomBar({ selectedRouteName, onSelect }: TabNavigationProps) {
   const bottom = useFloatingBarOffset();
 
   return (
-    <FloatingBar role="tablist" style={[styles.bar, { bottom }]}>
-      {ITEMS.map((item) => {
-        const isSelected = item.routeName === selectedRouteName;
-        const color = isSelected ? colors[item.hue] : colors.secondaryText;
-        return (
-          <Touchable
-            key={item.routeName}
-            role="tab"
-            aria-label={item.label}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={item.label}
-            onPress={() => onSelect(item.routeName)}
-            style={styles.item}
-          >
-            <Icon name={isSelected ? item.selectedIcon : item.icon} size={22} color={color} />
-            <AppText
-              variant={isSelected ? 'label' : 'caption'}
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={styles.label}
+    <>
+      <BottomFade />
+      <FloatingBar role="tablist" style={[styles.bar, { bottom }]}>
+        {ITEMS.map((item) => {
+          const isSelected = item.routeName === selectedRouteName;
+          const color = isSelected ? colors[item.hue] : colors.secondaryText;
+          return (
+            <Touchable
+              key={item.routeName}
+              role="tab"
+              aria-label={item.label}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={item.label}
+              onPress={() => onSelect(item.routeName)}
+              style={styles.item}
             >
-              {item.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </FloatingBar>
+              <Icon name={isSelected ? item.selectedIcon : item.icon} size={22} color={color} />
+              <AppText
+                variant={isSelected ? 'label' : 'caption'}
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {item.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </FloatingBar>
+    </>
   );
 }
 

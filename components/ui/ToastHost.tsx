@@ -13,13 +13,11 @@ import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
-/** Clears the header, so that its buttons stay reachable while a toast is shown. */
-const TOP_OFFSET = 74;
 
 /** Renders the current toast. The root has one host, and so has each modal, which covers it. */
 export function ToastHost() {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + TOP_OFFSET;
+  const top = useSafeAreaInsets().top + SPACING.md;
   const hostId = useId();
   const { registerHost, runToastAction } = useStores().toast.getState();
   const toast = useAppStore('toast', (state) =>
