@@ -131,8 +131,8 @@ export async function simulateSyncHistory(seed: number, contents: ArticleContent
     else {
       const entriesBefore = getLocalEntries(device);
       await runRandomEdit(device, contents, random);
-      for (const [key, entry] of getLocalEntries(device)) {
-        if (entry.record !== entriesBefore.get(key)?.record) confirmedEdits.push(entry);
+      for (const [id, entry] of getLocalEntries(device)) {
+        if (entry.record !== entriesBefore.get(id)?.record) confirmedEdits.push(entry);
       }
     }
     if (wasKilled()) processes[deviceIndex] = await startProcess(deviceIndex);

@@ -26,7 +26,3 @@ export const collectionEntrySchema = v.variant('collection', [
   createEntrySchema('summaries', summarySchema),
 ]);
 export type CollectionEntry = v.InferOutput<typeof collectionEntrySchema>;
-
-export function getEntryKey({ collection, record }: CollectionEntry): string {
-  return `${collection}/${record.id}`;
-}

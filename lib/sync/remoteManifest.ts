@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { getEntryKey, type CollectionEntry } from '@/lib/records/collectionEntry';
+import type { CollectionEntry } from '@/lib/records/collectionEntry';
 import { idSchema } from '@/lib/records/fields';
 import type { CryptoProvider } from '@/lib/services/CryptoProvider';
 import type { FileSystem } from '@/lib/services/FileSystem';
@@ -10,7 +10,7 @@ import { parseJson } from '@/lib/text/parseJson';
 export const MANIFEST_PATH = 'sync-manifest.json';
 
 const batchSummarySchema = v.object({
-  /** The `updatedAt` of each record in the batch, by entry key. */
+  /** The `updatedAt` of each record in the batch, by record id. */
   versions: v.record(v.string(), v.string()),
   /** `false` while part of the batch has not been applied, so that it is read again. */
   isComplete: v.boolean(),
@@ -47,9 +47,7 @@ export function writeManifest(fileSystem: FileSystem, manifest: RemoteManifest):
 
 export function summarizeBatch(entries: CollectionEntry[], isComplete: boolean): BatchSummary {
   return {
-    versions: Object.fromEntries(
-      entries.map((entry) => [getEntryKey(entry), entry.record.updatedAt])
-    ),
+    versions: Object.fromEntries(entries.map((entry) => [entry.record.id, entry.record.updatedAt])),
     isComplete,
   };
 }
@@ -69,8 +67,8 @@ export function selectUnsyncedEntries(
 ): CollectionEntry[] {
   const unsyncedEntries = new Map(localEntries);
   for (const [, { versions }] of batches) {
-    for (const key in versions) {
-      if (localEntries.get(key)?.record.updatedAt === versions[key]) unsyncedEntries.delete(key);
+    for (const id in versions) {
+      if (localEntries.get(id)?.record.updatedAt === versions[id]) unsyncedEntries.delete(id);
     }
   }
   return [...unsyncedEntries.values()];

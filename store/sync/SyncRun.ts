@@ -1,4 +1,4 @@
-import { getEntryKey, type CollectionEntry } from '@/lib/records/collectionEntry';
+import type { CollectionEntry } from '@/lib/records/collectionEntry';
 import type { RemoteManifest } from '@/lib/sync/remoteManifest';
 import { SyncError } from '@/lib/sync/SyncError';
 import type { Collections } from '@/store/collections';
@@ -16,13 +16,12 @@ export interface SyncRun extends StoreContext {
   manifest: RemoteManifest;
 }
 
-/** Returns every local record and tombstone by entry key. */
+/** Returns every local record and tombstone by record id. */
 export function getLocalEntries(collections: Collections): Map<string, CollectionEntry> {
   const entries = new Map<string, CollectionEntry>();
   for (const collection of SYNCED_COLLECTIONS) {
     for (const record of collections[collection].getState().recordsById.values()) {
-      const entry = { collection, record } as CollectionEntry;
-      entries.set(getEntryKey(entry), entry);
+      entries.set(record.id, { collection, record } as CollectionEntry);
     }
   }
   return entries;

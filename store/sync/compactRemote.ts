@@ -55,16 +55,14 @@ export async function compactBatches(run: SyncRun, remoteFileNames: Set<string>)
     // A restored backup has the writer id of the previous install, and no other writer.
     .filter(([fileName]) => syncStore.kind === 'backup' || fileName.includes(manifest.writerId))
     .map(([fileName, { versions }]) => {
-      const keys = Object.keys(versions);
-      const isCurrent = (key: string) => localEntries.get(key)?.record.updatedAt === versions[key];
-      const currentKeys = keys.filter(isCurrent);
+      const ids = Object.keys(versions);
+      const isCurrent = (id: string) => localEntries.get(id)?.record.updatedAt === versions[id];
+      const currentIds = ids.filter(isCurrent);
       return {
         fileName,
-        currentKeys,
-        isSparse: currentKeys.length < Math.max(keys.length, MAX_BATCH_ENTRY_COUNT / 4) / 2,
-        hasDeletedText: keys.some(
-          (key) => !isCurrent(key) && localEntries.get(key)?.record.deleted
-        ),
+        currentIds,
+        isSparse: currentIds.length < Math.max(ids.length, MAX_BATCH_ENTRY_COUNT / 4) / 2,
+        hasDeletedText: ids.some((id) => !isCurrent(id) && localEntries.get(id)?.record.deleted),
       };
     });
 
@@ -73,11 +71,11 @@ export async function compactBatches(run: SyncRun, remoteFileNames: Set<string>)
   const replacedBatches = ownBatches.filter(
     (batch) => batch.hasDeletedText || (hasManySparseBatches && batch.isSparse)
   );
-  const retainedKeys = new Set(replacedBatches.flatMap(({ currentKeys }) => currentKeys));
+  const retainedIds = new Set(replacedBatches.flatMap(({ currentIds }) => currentIds));
 
   await uploadEntries(
     run,
-    [...retainedKeys].flatMap((key) => localEntries.get(key) ?? [])
+    [...retainedIds].flatMap((id) => localEntries.get(id) ?? [])
   );
   for (const { fileName } of replacedBatches) manifest.obsoleteSince[fileName] = Date.now();
   await deleteExpiredFiles(run, remoteFileNames);

@@ -1,4 +1,3 @@
-import { getEntryKey } from '@/lib/records/collectionEntry';
 import type { RemoteBatch } from '@/lib/services/SyncStore';
 import { isNewerRecord } from '@/lib/sync/mergeRecords';
 import { summarizeBatch } from '@/lib/sync/remoteManifest';
@@ -12,8 +11,8 @@ import { getLocalEntries, type SyncRun } from './SyncRun';
  */
 function listAppliedBatchNames(run: SyncRun): Set<string> {
   const localEntries = getLocalEntries(run);
-  const isApplied = ([key, updatedAt]: [string, string]) =>
-    (localEntries.get(key)?.record.updatedAt ?? '') >= updatedAt;
+  const isApplied = ([id, updatedAt]: [string, string]) =>
+    (localEntries.get(id)?.record.updatedAt ?? '') >= updatedAt;
   return new Set(
     Object.entries(run.manifest.batches)
       .filter(([, batch]) => batch.isComplete && Object.entries(batch.versions).every(isApplied))
@@ -33,11 +32,11 @@ function recordBatches(run: SyncRun, batches: RemoteBatch[]) {
   for (const { fileName, entries, isComplete } of batches) {
     const summary = summarizeBatch(entries, isComplete);
     for (const entry of entries) {
-      const key = getEntryKey(entry);
-      const localRecord = localEntries.get(key)?.record;
+      const { id } = entry.record;
+      const localRecord = localEntries.get(id)?.record;
       if (!localRecord || isNewerRecord(entry.record, localRecord)) summary.isComplete = false;
       // A superseded version can have the local record's `updatedAt`, and must not pass for it.
-      else if (isNewerRecord(localRecord, entry.record)) summary.versions[key] = '';
+      else if (isNewerRecord(localRecord, entry.record)) summary.versions[id] = '';
     }
     run.manifest.batches[fileName] = summary;
   }

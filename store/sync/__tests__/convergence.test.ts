@@ -1,7 +1,7 @@
 import { createParagraphHtml, createTestContent } from '@/dev/testing/fixtures';
 import { simulateSyncHistory } from '@/dev/testing/simulateSyncHistory';
 import { launchDevice, type Device } from '@/dev/testing/syncDevices';
-import { getEntryKey, type CollectionEntry } from '@/lib/records/collectionEntry';
+import type { CollectionEntry } from '@/lib/records/collectionEntry';
 import { isNewerRecord } from '@/lib/sync/mergeRecords';
 import { getLocalEntries } from '@/store/sync/SyncRun';
 
@@ -14,7 +14,7 @@ const failingSeeds = { convergence: [] as number[], edits: [] as number[], bodie
 function hasEveryEntry(device: Device, entries: CollectionEntry[]): boolean {
   const localEntries = getLocalEntries(device);
   return entries.every(
-    (entry) => !isNewerRecord(entry.record, localEntries.get(getEntryKey(entry))?.record)
+    (entry) => !isNewerRecord(entry.record, localEntries.get(entry.record.id)?.record)
   );
 }
 
