@@ -48,6 +48,8 @@ export interface PageState {
   handleProvisionalNavigation(url: string): void;
   /** The document has been replaced, or has changed its own URL. */
   handleCommit(event: NavigationEvent): void;
+  /** Receives WKWebView's URL, which during a load can be that of a provisional navigation. */
+  handleActiveUrl(event: NavigationEvent): void;
   /** A load has ended, whether or not it replaced the document. */
   handleLoadEnd(event: NavigationEvent): void;
   handleProgress(progress: number): void;

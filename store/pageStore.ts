@@ -52,14 +52,21 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
 
   return createStore<PageState>((set, get) => {
     function commitUrl(url: string) {
-      if (!isSamePage(url, get().documentUrl)) rejectExtractionRequests();
+      const isNewPage = !isSamePage(url, get().documentUrl);
+      if (isNewPage) rejectExtractionRequests();
       if (url === provisionalUrl) provisionalUrl = null;
-      set({ url, documentUrl: url, title: '' });
+      set({ url, documentUrl: url, title: isNewPage ? '' : get().title });
+    }
+
+    function commitProvisionalUrl(senderUrl: string) {
+      const url = provisionalUrl;
+      if (url && isSameOrigin(senderUrl, url) && isSamePage(senderUrl, url)) commitUrl(url);
     }
 
     function applyEvent({ title, loading, canGoBack, canGoForward }: NavigationEvent) {
       const status = loading ? 'loading' : 'loaded';
-      set({ title: normalizeTitle(title), status, canGoBack, canGoForward });
+      // iOS can report a finished load before it knows the title.
+      set({ title: normalizeTitle(title) || get().title, status, canGoBack, canGoForward });
     }
 
     /** Also undoes the address of a load that ended without a commit, such as a download. */
@@ -132,13 +139,17 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
 
       handleCommit(event) {
         if (!parseHttpUrl(event.url)) return;
-        // On iOS, a history change in the old document reports the provisional URL.
-        if (event.loading && event.url === provisionalUrl) return;
         // Android can report the commit of its error page after the error.
         if (get().status === 'failed' && event.url === get().url && !event.loading)
           return set({ canGoBack: event.canGoBack, canGoForward: event.canGoForward });
         commitUrl(event.url);
         applyEvent(event);
+      },
+
+      handleActiveUrl(event) {
+        const mayBeProvisional =
+          event.url === provisionalUrl || !isSameOrigin(event.url, get().documentUrl);
+        if (!event.loading || !mayBeProvisional) get().handleCommit(event);
       },
 
       handleLoadEnd(event) {
@@ -168,12 +179,7 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
       handleMessage({ data, url: senderUrl }) {
         const message = parseJson(data);
         const event = v.is(livePageEventSchema, message) ? message : null;
-        if (event?.type === 'documentStart') {
-          const isProvisionalDocument =
-            isSameOrigin(senderUrl, provisionalUrl) && isSamePage(senderUrl, provisionalUrl);
-          if (provisionalUrl && isProvisionalDocument) commitUrl(provisionalUrl);
-          return;
-        }
+        if (event?.type === 'documentStart') return commitProvisionalUrl(senderUrl);
 
         // Any frame can post a message. Android reports only the sender's origin.
         if (!isSameOrigin(senderUrl, get().documentUrl)) return;

@@ -48,7 +48,7 @@ export function createLoadEventProps(pageStore: PageStore): WebViewProps {
       isIos ? page.handleProvisionalNavigation(nativeEvent.url) : page.handleCommit(nativeEvent),
     // iOS: a load succeeded, or `pushState` ran. Android: a load succeeded, failed or was aborted.
     onLoad: ({ nativeEvent }) =>
-      isIos ? page.handleCommit(nativeEvent) : page.handleLoadEnd(nativeEvent),
+      isIos ? page.handleActiveUrl(nativeEvent) : page.handleLoadEnd(nativeEvent),
     onLoadProgress: ({ nativeEvent }) => page.handleProgress(nativeEvent.progress),
     onError(event) {
       // Suppresses the library's own error view.
