@@ -65,7 +65,7 @@ export function FavoritesCard({ onOpen }: { onOpen(url: string): void }) {
           items={[
             {
               label: savedSitesStrings.rename,
-              icon: 'pencil-outline',
+              icon: 'create-outline',
               onPress: () => setRenamedFavorite(menuFavorite),
             },
             {

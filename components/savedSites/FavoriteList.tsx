@@ -32,7 +32,7 @@ export function FavoriteList() {
             onPress={() => openBrowser(favorite.url)}
             actions={[
               {
-                icon: 'pencil-outline',
+                icon: 'create-outline',
                 label: savedSitesStrings.renameSite(getSiteTitle(favorite)),
                 onPress: () => setRenamedFavorite(favorite),
               },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
@@ -23,7 +24,13 @@ export function RenameFavoriteSheet({
   const { renameFavorite } = useStores().favorites.getState();
   const [name, setName] = useState(getSiteTitle(favorite));
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isBlank = name.trim() === '';
+
+  function requestClose() {
+    if (isBlank || name === getSiteTitle(favorite)) overlay.close();
+    else setIsConfirmingDiscard(true);
+  }
 
   async function saveName() {
     setHasSubmitted(true);
@@ -35,6 +42,7 @@ export function RenameFavoriteSheet({
       overlay={overlay}
       title={savedSitesStrings.renameFavorite}
       subtitle={getDisplayHostname(favorite.url)}
+      onRequestClose={requestClose}
       footer={<Button label={commonStrings.save} onPress={saveName} />}
     >
       <TextField
@@ -48,6 +56,16 @@ export function RenameFavoriteSheet({
         onChangeText={setName}
         onSubmitEditing={saveName}
       />
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          isDestructive
+          icon="create-outline"
+          {...savedSitesStrings.discardName}
+          confirmLabel={commonStrings.discard}
+          onConfirm={overlay.close}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Sheet>
   );
 }

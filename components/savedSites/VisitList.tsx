@@ -71,7 +71,7 @@ export function VisitList({ isWatchOnly = false }: { isWatchOnly?: boolean }) {
           icon="trash-outline"
           title={clearStrings.title}
           message={clearStrings.message}
-          confirmLabel={clearStrings.action}
+          confirmLabel={clearStrings.confirm}
           onConfirm={clearHistory}
           onClose={() => setIsConfirmingClear(false)}
         />
