@@ -1,0 +1,309 @@
+import { setStringAsync } from 'expo-clipboard';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
+
+import {
+  emitMessage,
+  emitPageEvent,
+  failPageLoad,
+  finishPageLoad,
+  getLiveWebView,
+  openPage,
+} from '@/dev/testing/appActions';
+import { STORY_TITLE, STORY_URL } from '@/dev/testing/fixtures';
+import { advanceTime, pressControl, renderApp, type TestApp } from '@/dev/testing/renderApp';
+import { VISIT_DELAY_MS } from '@/store/observeVisits';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const OTHER_URL = 'https://other.example/';
+const MAIL_URL = 'mailto:desk@example.org';
+
+let app: TestApp;
+
+const getAddressButton = () => screen.getByRole('button', { name: /^Edit address/ });
+
+async function getVisitedUrls() {
+  await advanceTime(VISIT_DELAY_MS);
+  return app.stores.visits.getState().visits.map(({ url }) => url);
+}
+
+async function enterAddress(text: string) {
+  await pressControl(/^Edit address/);
+  fireEvent.changeText(screen.getByLabelText('Address'), text);
+  fireEvent(screen.getByLabelText('Address'), 'submitEditing');
+  await advanceTime(0);
+}
+
+/** Resolves whether the app lets the page navigate to `url`. */
+async function requestNavigation(url: string) {
+  const { onShouldStartLoadWithRequest } = getLiveWebView(app).props;
+  return act(async () => onShouldStartLoadWithRequest!({ url } as never));
+}
+
+function endWebProcess() {
+  return emitPageEvent(
+    app,
+    Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone'
+  );
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  app = await renderApp();
+  await openPage(app);
+});
+
+describe('the toolbar', () => {
+  it('adds the page to Favorites', async () => {
+    await pressControl('Add Favorite');
+
+    expect(app.stores.favorites.getState().favorites).toMatchObject([
+      { url: STORY_URL, title: STORY_TITLE, kind: 'site' },
+    ]);
+  });
+
+  it('removes the page from Favorites', async () => {
+    await pressControl('Add Favorite');
+
+    await pressControl('Remove Favorite');
+
+    expect(app.stores.favorites.getState().favorites).toEqual([]);
+  });
+
+  it('hides, and comes back from the handle', async () => {
+    await pressControl('Hide Controls');
+    expect(screen.queryByRole('button', { name: 'Convert' })).toBeNull();
+
+    await pressControl('Show Controls');
+    expect(getAddressButton()).toBeOnTheScreen();
+  });
+
+  it('comes back from the top edge', async () => {
+    await pressControl('Hide Controls');
+
+    fireEvent.press(screen.getByTestId('top-edge'));
+
+    expect(getAddressButton()).toBeOnTheScreen();
+  });
+
+  it('marks an http page', async () => {
+    await finishPageLoad(app, 'http://other.example/');
+
+    expect(screen.getByText('Not secure')).toBeOnTheScreen();
+  });
+
+  it('shows the hostname and not the user name before it', async () => {
+    await finishPageLoad(app, 'https://example.org@other.example/');
+
+    expect(getAddressButton()).toHaveAccessibleName('Edit address: other.example');
+  });
+
+  it('copies the address', async () => {
+    await pressControl('Page options');
+    await pressControl('Copy Address');
+
+    expect(setStringAsync).toHaveBeenCalledWith(STORY_URL);
+  });
+
+  it('shares the address', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    await pressControl('Page options');
+    await pressControl('Share Address');
+
+    expect(share).toHaveBeenCalledWith({ [Platform.OS === 'ios' ? 'url' : 'message']: STORY_URL });
+  });
+
+  it.each([
+    ['javascript:x()', 'javascript%3Ax()'],
+    ['tide \uD83C', 'tide%20%EF%BF%BD'],
+  ])('searches for %j', async (text, expectedQuery) => {
+    await enterAddress(text);
+
+    expect(getLiveWebView(app).props.source).toMatchObject({
+      uri: `https://duckduckgo.com/?q=${expectedQuery}`,
+    });
+  });
+});
+
+describe('a request from the page', () => {
+  it('loads a new window in place, under the old hostname until it commits', async () => {
+    await emitPageEvent(app, 'onOpenWindow', { targetUrl: OTHER_URL });
+
+    expect(getLiveWebView(app).props.source).toMatchObject({ uri: OTHER_URL });
+    expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+  });
+
+  it('opens another app only after confirmation', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+    expect(await requestNavigation(MAIL_URL)).toBe(false);
+    expect(openUrl).not.toHaveBeenCalled();
+
+    await pressControl('Open');
+    expect(openUrl).toHaveBeenCalledWith(MAIL_URL);
+  });
+
+  it('cannot replace the link that is being confirmed', async () => {
+    await requestNavigation(MAIL_URL);
+    await requestNavigation('tel:5550100');
+
+    expect(screen.getByText(`example.org wants to open ${MAIL_URL}`)).toBeOnTheScreen();
+  });
+});
+
+describe('History', () => {
+  it('omits a page that redirects', async () => {
+    await finishPageLoad(app, OTHER_URL);
+
+    expect(await getVisitedUrls()).toEqual([OTHER_URL]);
+  });
+
+  it('omits a reload', async () => {
+    await advanceTime(VISIT_DELAY_MS);
+    await finishPageLoad(app);
+
+    expect(await getVisitedUrls()).toEqual([STORY_URL]);
+  });
+
+  it('omits a load whose error follows its finish event', async () => {
+    await failPageLoad(app);
+
+    expect(await getVisitedUrls()).toEqual([]);
+  });
+
+  it('records single-page navigation', async () => {
+    await advanceTime(VISIT_DELAY_MS);
+    const url = `${STORY_URL}/2`;
+
+    await emitPageEvent(app, Platform.OS === 'ios' ? 'onLoad' : 'onLoadStart', { url });
+
+    expect(await getVisitedUrls()).toEqual([url, STORY_URL]);
+  });
+
+  it('records a page that the user leaves at once', async () => {
+    await pressControl('Home');
+
+    expect(await getVisitedUrls()).toEqual([STORY_URL]);
+  });
+});
+
+describe('recovery', () => {
+  it('reloads a failed page when the network returns', async () => {
+    act(() => app.services.networkStatus.setOnline(false));
+    await failPageLoad(app);
+    expect(screen.getByText('No connection.')).toBeOnTheScreen();
+
+    act(() => app.services.networkStatus.setOnline(true));
+    expect(getLiveWebView(app).reload).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops restarting a web process that keeps ending', async () => {
+    await endWebProcess();
+    await endWebProcess();
+
+    expect(screen.getByText("This page can't be opened.")).toBeOnTheScreen();
+  });
+
+  it('disables Convert while the previous document is under a typed address', async () => {
+    await enterAddress('example.org/next');
+
+    expect(screen.getByRole('button', { name: 'Convert' })).toBeDisabled();
+  });
+
+  it("restores the document's address when a load is stopped", async () => {
+    await enterAddress(OTHER_URL);
+
+    await pressControl('Stop loading');
+
+    expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+  });
+});
+
+if (Platform.OS === 'ios') {
+  describe('a provisional navigation', () => {
+    beforeEach(() => emitPageEvent(app, 'onLoadStart', { url: OTHER_URL }));
+
+    it('does not change the hostname', () => {
+      expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+    });
+
+    it('changes the hostname when its document starts', async () => {
+      await emitMessage(getLiveWebView(app), { type: 'documentStart' }, OTHER_URL);
+
+      expect(getAddressButton()).toHaveAccessibleName(/other\.example/);
+    });
+
+    it('is not committed by a message from the previous document', async () => {
+      await emitMessage(getLiveWebView(app), { type: 'documentStart' }, STORY_URL);
+
+      expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+    });
+
+    it('is not committed by pushState in the previous document, even when superseded', async () => {
+      await emitPageEvent(app, 'onLoadStart', { url: 'https://third.example/' });
+      await emitPageEvent(app, 'onLoad', { url: OTHER_URL, loading: true });
+
+      expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+    });
+
+    it('is retried after an error that names the previous document', async () => {
+      await failPageLoad(app, STORY_URL);
+
+      await pressControl('Try Again');
+
+      expect(getLiveWebView(app).props.source).toMatchObject({ uri: OTHER_URL });
+    });
+
+    it('gives way to the previous document when Back follows its error', async () => {
+      await failPageLoad(app, STORY_URL);
+
+      await pressControl('Back');
+
+      expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+      expect(getLiveWebView(app).goBack).not.toHaveBeenCalled();
+    });
+  });
+
+  it('leaves the edge swipe to the web view only while it has a previous page', async () => {
+    const isStackSwipeDisabled = () =>
+      screen.UNSAFE_queryAllByProps({ gestureEnabled: false }).length > 0;
+    expect(isStackSwipeDisabled()).toBe(false);
+
+    await emitPageEvent(app, 'onLoad', { url: OTHER_URL, canGoBack: true });
+
+    expect(isStackSwipeDisabled()).toBe(true);
+    expect(getLiveWebView(app).props.allowsBackForwardNavigationGestures).toBe(true);
+  });
+
+  it('reloads the same web view after its process ends', async () => {
+    await endWebProcess();
+
+    expect(getLiveWebView(app).reload).toHaveBeenCalledTimes(1);
+  });
+} else {
+  it('keeps the hostname after the finish event of an aborted navigation', async () => {
+    await emitPageEvent(app, 'onLoad', { url: OTHER_URL });
+
+    expect(getAddressButton()).toHaveAccessibleName(/example\.org/);
+  });
+
+  it('loads the current page in a new web view after its process ends', async () => {
+    await finishPageLoad(app, OTHER_URL);
+    const previousWebView = getLiveWebView(app);
+
+    await endWebProcess();
+
+    expect(getLiveWebView(app)).not.toBe(previousWebView);
+    expect(getLiveWebView(app).props.source).toMatchObject({ uri: OTHER_URL });
+  });
+
+  it('sends the back button through page history first', async () => {
+    await emitPageEvent(app, 'onLoadStart', { url: OTHER_URL, canGoBack: true });
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(getLiveWebView(app).goBack).toHaveBeenCalledTimes(1);
+  });
+}
