@@ -16,6 +16,7 @@ import { homeStrings } from '@/constants/strings/home';
 import { useAddressResolver } from '@/hooks/useAddressResolver';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -39,6 +40,10 @@ export function HomeScreen() {
   const { openBrowser } = useAppNavigation();
   const resolveAddress = useAddressResolver();
   const [addressText, setAddressText] = useState('');
+  // The sidebar already shows the app's name.
+  const header = useLayout().hasSidebar
+    ? { title: commonStrings.tabs.home }
+    : { title: commonStrings.appName, leading: <AppLogo /> };
   const hasText = addressText.trim() !== '';
   const clearText = () => setAddressText('');
   useBackHandler(hasText, clearText);
@@ -56,7 +61,7 @@ export function HomeScreen() {
   }
 
   return (
-    <Screen title={commonStrings.appName} leading={<AppLogo />}>
+    <Screen {...header}>
       <ScreenScrollView>
         <Card>
           <TextField

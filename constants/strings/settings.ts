@@ -5,7 +5,7 @@ export const settingsStrings = {
   themes: { sky: 'Sky', lagoon: 'Lagoon', clay: 'Clay', berry: 'Berry', slate: 'Slate' },
   readerSample: {
     label: 'Sample text',
-    text: 'The wren is a small bird with a very large voice. It keeps low in the hedge, where it is far more often heard than seen, and it sings right through the winter.',
+    text: 'The wren is a small bird with a very large voice, and is far more often heard than seen.',
   },
   searchEngine: 'Search engine',
   searchEngineHint: 'Nothing is sent until you press Go',
