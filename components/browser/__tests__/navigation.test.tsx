@@ -1,7 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
+import { enterAddress, getAddressButton } from '@/dev/testing/addressBarActions';
 import {
   emitMessage,
   emitPageEvent,
@@ -10,29 +10,18 @@ import {
   getLiveWebView,
   openPage,
 } from '@/dev/testing/appActions';
-import { STORY_TITLE, STORY_URL } from '@/dev/testing/fixtures';
+import { STORY_URL } from '@/dev/testing/fixtures';
 import { advanceTime, pressControl, renderApp, type TestApp } from '@/dev/testing/renderApp';
 import { VISIT_DELAY_MS } from '@/store/observeVisits';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const OTHER_URL = 'https://other.example/';
 const MAIL_URL = 'mailto:desk@example.org';
 
 let app: TestApp;
 
-const getAddressButton = () => screen.getByRole('button', { name: /^Edit address/ });
-
 async function getVisitedUrls() {
   await advanceTime(VISIT_DELAY_MS);
   return app.stores.visits.getState().visits.map(({ url }) => url);
-}
-
-async function enterAddress(text: string) {
-  await pressControl(/^Edit address/);
-  fireEvent.changeText(screen.getByLabelText('Address'), text);
-  fireEvent(screen.getByLabelText('Address'), 'submitEditing');
-  await advanceTime(0);
 }
 
 /** Resolves whether the app lets the page navigate to `url`. */
@@ -52,79 +41,6 @@ beforeEach(async () => {
   jest.clearAllMocks();
   app = await renderApp();
   await openPage(app);
-});
-
-describe('the toolbar', () => {
-  it('adds the page to Favorites', async () => {
-    await pressControl('Add Favorite');
-
-    expect(app.stores.favorites.getState().favorites).toMatchObject([
-      { url: STORY_URL, title: STORY_TITLE, kind: 'site' },
-    ]);
-  });
-
-  it('removes the page from Favorites', async () => {
-    await pressControl('Add Favorite');
-
-    await pressControl('Remove Favorite');
-
-    expect(app.stores.favorites.getState().favorites).toEqual([]);
-  });
-
-  it('hides, and comes back from the handle', async () => {
-    await pressControl('Hide Controls');
-    expect(screen.queryByRole('button', { name: 'Convert' })).toBeNull();
-
-    await pressControl('Show Controls');
-    expect(getAddressButton()).toBeOnTheScreen();
-  });
-
-  it('comes back from the top edge', async () => {
-    await pressControl('Hide Controls');
-
-    fireEvent.press(screen.getByTestId('top-edge'));
-
-    expect(getAddressButton()).toBeOnTheScreen();
-  });
-
-  it('marks an http page', async () => {
-    await finishPageLoad(app, 'http://other.example/');
-
-    expect(screen.getByText('Not secure')).toBeOnTheScreen();
-  });
-
-  it('shows the hostname and not the user name before it', async () => {
-    await finishPageLoad(app, 'https://example.org@other.example/');
-
-    expect(getAddressButton()).toHaveAccessibleName('Edit address: other.example');
-  });
-
-  it('copies the address', async () => {
-    await pressControl('Page options');
-    await pressControl('Copy Address');
-
-    expect(setStringAsync).toHaveBeenCalledWith(STORY_URL);
-  });
-
-  it('shares the address', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-
-    await pressControl('Page options');
-    await pressControl('Share Address');
-
-    expect(share).toHaveBeenCalledWith({ [Platform.OS === 'ios' ? 'url' : 'message']: STORY_URL });
-  });
-
-  it.each([
-    ['javascript:x()', 'javascript%3Ax()'],
-    ['tide \uD83C', 'tide%20%EF%BF%BD'],
-  ])('searches for %j', async (text, expectedQuery) => {
-    await enterAddress(text);
-
-    expect(getLiveWebView(app).props.source).toMatchObject({
-      uri: `https://duckduckgo.com/?q=${expectedQuery}`,
-    });
-  });
 });
 
 describe('a request from the page', () => {
