@@ -4,7 +4,7 @@ import type { CoreServices } from '@/lib/services/CoreServices';
 import type { CryptoProvider } from '@/lib/services/CryptoProvider';
 
 import { createRandom } from './createRandom';
-import { generateTitle } from './sampleText';
+import { TEXT_GENERATORS } from './sampleText';
 
 const VISIT_INTERVAL_MS = 97 * 60_000;
 const SAMPLE_SITES = [
@@ -42,7 +42,7 @@ export function generateSampleVisits(crypto: CryptoProvider, visitCount: number)
     const visit = { ...site, id: crypto.createUuid(), visitedAt };
     if (index < SAMPLE_SITES.length) return visit;
 
-    const title = generateTitle(createRandom(index));
+    const title = TEXT_GENERATORS.en.generateTitle(createRandom(index));
     const slug = title.toLowerCase().replace(/\W+/g, '-');
     return {
       ...visit,
