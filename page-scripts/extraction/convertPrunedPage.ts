@@ -17,7 +17,10 @@ import { findContentRoot } from './selection/findContentRoot';
 import { findHeroFigure } from './selection/findHeroFigure';
 import { removeBoilerplate } from './selection/removeBoilerplate';
 import { removeLinkBlocks } from './selection/removeLinkBlocks';
+import { removePrompts } from './selection/removePrompts';
+import { removeRepeatedSections } from './selection/removeRepeatedSections';
 import { removeTeasers } from './selection/removeTeasers';
+import { removeTextBeforeTitle } from './selection/removeTextBeforeTitle';
 import { selectSections } from './selection/selectSections';
 import { buildPageTree } from './tree/buildPageTree';
 import { createNode, type PageNode } from './tree/PageNode';
@@ -37,15 +40,19 @@ export function convertPrunedPage(document: Document): ConvertedPage | null {
   const fragmentTargets = findFragmentTargets(document);
   const footnotes = findFootnotes(fragmentTargets);
 
-  const page = removeTeasers(
-    removeBoilerplate(buildPageTree(document.body, footnotes.excludedElements, titleHeading))
-  );
+  let page = buildPageTree(document.body, footnotes.excludedElements, titleHeading);
+  page = removeBoilerplate(page);
+  page = removeTeasers(page);
+  page = removeTextBeforeTitle(page, titleHeading);
+  page = removeRepeatedSections(page);
   const root = findContentRoot(page, titleHeading);
   assertTextWithinLimit(root.proseLength);
-  const sections = selectSections(page, root);
+  const sections = selectSections(page, root, titleHeading)
+    .map(removeLinkBlocks)
+    .map(removePrompts);
   if (sections.length === 0) return null;
 
-  let blocks = listBlocks(createNode(root.element, 'div', sections.map(removeLinkBlocks)));
+  let blocks = listBlocks(createNode(root.element, 'div', sections));
   blocks = dropInterruptions(blocks);
   blocks = dropLeadingDetails(blocks, metadata);
   blocks = dropTrailingPromotions(blocks, metadata.byline);

@@ -59,6 +59,18 @@ const UNIT_WORDS = createWordSet(`
 `);
 const MAX_PHRASE_WORD_COUNT = 6;
 
+const STEM_LENGTH = 3;
+const WORD_STEMS = new Set(
+  [...DIRECTION_WORDS.keys(), ...UNIT_WORDS].map((word) => word.slice(0, STEM_LENGTH))
+);
+const LATIN_STEM = /^[a-z]{3}$/;
+
+/** Rejects most of a page's links by their first letters, which is much faster than splitting words. */
+function mayBePhrase(label: string): boolean {
+  const stem = label.slice(0, STEM_LENGTH).toLowerCase();
+  return WORD_STEMS.has(stem) || !LATIN_STEM.test(stem);
+}
+
 function isUnitWord(word: string): boolean {
   return UNIT_WORDS.has(word) || Number(word) > 0;
 }
@@ -69,6 +81,7 @@ export function parseDirectionLabel(label: string): DirectionLabel | null {
   if (arrowDirection)
     return { direction: arrowDirection, kind: ARROWS.has(label) ? 'arrow' : 'doubleArrow' };
 
+  if (!mayBePhrase(label)) return null;
   const words = normalizeWords(label).split(' ', MAX_PHRASE_WORD_COUNT);
   let index = 0;
   while (UNIT_WORDS.has(words[index])) index++;

@@ -71,7 +71,7 @@ function collectEvidence(document: Document): Evidence[][] {
   document.querySelectorAll('a[href]').forEach((link) => addEvidence(readLabelEvidence(link)));
   const namedLinks = new Set<Element | null>();
   document
-    .querySelectorAll('[rel~=next], [rel*=prev], [class*=next i], [class*=prev i]')
+    .querySelectorAll('[rel~=next], [rel*=prev], [class*=next], [class*=prev]')
     .forEach((element) => {
       addEvidence(readNameEvidence(element, element.getAttribute('rel') ?? '', REL_SCORE));
       const link = findNamedLink(element);

@@ -1,22 +1,29 @@
 import type { ChapterLink } from '@/lib/records/article';
-import { getNames, getText } from '@/page-scripts/extraction/text';
+import { createPhraseSet, getNames, getText, normalizeWords } from '@/page-scripts/extraction/text';
 
 import { getPageKey, resolveSiteUrl } from './pageUrls';
 
 const MIN_LINK_COUNT = 2;
-const MIN_NUMBERED_SHARE = 0.5;
+
 const LABELLED_ANCESTOR_COUNT = 2;
 
 const CONTENTS_NAME =
   /(?:^|[^a-z])(?:toc|toctree|table.?of.?contents|chapters|chapter.?(?:list|index|select))(?![a-z])/i;
-const CONTENTS_HEADING =
-  /^(?:(?:table of )?contents|chapters|inhalt(?:sverzeichnis)?|sommaire|table des matières|chapitres|[ií]ndice|sumário|cap[ií]tulos|inhoud(?:sopgave)?|spis treści|içindekiler|daftar isi|mục lục|оглавление|содержание|зміст|目[次录錄]|목차|الفهرس|المحتويات|תוכן ה?עניינים):?$/i;
+const CONTENTS_LABELS = createPhraseSet(`
+  contents, table of contents, chapters, inhalt, inhaltsverzeichnis, sommaire, table des matières,
+  chapitres, índice, indice, sumário, capítulos, inhoud, inhoudsopgave, spis treści, daftar isi,
+  mục lục, оглавление, содержание, зміст, 目次, 目录, 目錄, 목차, الفهرس, المحتويات, תוכן עניינים
+`);
 const NUMBERED_TITLE =
-  /^(?:(?:chapter|ch\.|part|episode|lesson|cap[ií]tulo|chapitre|kapitel|teil|capitolo|parte|partie|hoofdstuk|rozdział|bölüm|bab|chương|глава|часть|розділ|الفصل|פרק) ?(?:\d+|[ivxlc]+\b)|第.{1,6}[章話话回节]|제? ?\d+ ?[화장])/i;
+  /^(?:(?:chapter|ch\.|part|episode|lesson|cap[ií]tulo|chapitre|kapitel|teil|capitolo|parte|partie|hoofdstuk|rozdział|bölüm|bab|chương|глава|часть|розділ|الفصل|פרק) ?(?:\d+|[ivxlc]+\b)|第.{1,6}[章話话回节]|제? ?\d+ ?[화장])/;
 
 interface Entry {
   title: string;
   url: URL;
+}
+
+function isContentsLabel(text: string | null): boolean {
+  return text !== null && CONTENTS_LABELS.has(normalizeWords(text));
 }
 
 function isLabelledAsContents(list: Element): boolean {
@@ -24,9 +31,9 @@ function isLabelledAsContents(list: Element): boolean {
   for (let level = 0; level <= LABELLED_ANCESTOR_COUNT; level++) {
     if (!element || element.matches('body, main, article')) return false;
     if (CONTENTS_NAME.test(`${getNames(element)} ${element.getAttribute('role')}`)) return true;
-    if (CONTENTS_HEADING.test(element.getAttribute('aria-label') ?? '')) return true;
+    if (isContentsLabel(element.getAttribute('aria-label'))) return true;
     const heading = element.previousElementSibling;
-    if (heading?.matches('h2, h3, h4, summary') && CONTENTS_HEADING.test(getText(heading))) {
+    if (heading?.matches('h2, h3, h4, summary') && isContentsLabel(heading.textContent)) {
       return true;
     }
     element = element.parentElement;
@@ -35,10 +42,11 @@ function isLabelledAsContents(list: Element): boolean {
 }
 
 /** Returns the site's pages that `items` link to, by page key and in document order. */
-function readEntries(items: Element[]): Map<string, Entry> {
+function readEntries(items: Iterable<Element>): Map<string, Entry> {
   const entries = new Map<string, Entry>();
   for (const item of items) {
     const reference = item.getAttribute('href') ?? item.getAttribute('value') ?? '';
+    if (reference === '' || /^#[^/!]/.test(reference)) continue;
     // An option's value may be an id that only the site's script can turn into a URL.
     if (item.localName === 'option' && !/[/?]|\.html?$/.test(reference)) continue;
     const url = resolveSiteUrl(reference, item.ownerDocument);
@@ -49,14 +57,12 @@ function readEntries(items: Element[]): Map<string, Entry> {
 }
 
 function readContentsList(list: Element, sequenceKeys: string[]): Entry[] {
-  const items = [...list.querySelectorAll('a[href], option')];
+  const items = list.querySelectorAll(list.localName === 'select' ? 'option' : 'a');
   if (items.length < MIN_LINK_COUNT) return [];
   const isLabelled = isLabelledAsContents(list);
-  const numberedCount = items.filter((item) =>
-    NUMBERED_TITLE.test(item.textContent?.trim() ?? '')
-  ).length;
-  const isNumbered = numberedCount >= items.length * MIN_NUMBERED_SHARE;
-  if (!isLabelled && !isNumbered) return [];
+  // The first and last entries are often a preface and an index.
+  const middleItem = items[Math.floor(items.length / 2)];
+  if (!isLabelled && !NUMBERED_TITLE.test(middleItem.textContent.trim().toLowerCase())) return [];
 
   const entries = readEntries(items);
   // Numbered titles alone may list another work, unless they include this page or a neighbour.

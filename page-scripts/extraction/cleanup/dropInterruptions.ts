@@ -1,5 +1,6 @@
+import { isSiteLink } from '@/page-scripts/extraction/selection/isSiteLink';
 import { createPhraseSet, normalizeWords } from '@/page-scripts/extraction/text';
-import type { PageNode } from '@/page-scripts/extraction/tree/PageNode';
+import { findNodes, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
 
 import { getBlockText, isMostlyLinks, isRichBlock } from './blockText';
 
@@ -9,7 +10,7 @@ const INTERFACE_LABELS = createPhraseSet(`
   ad, advert, advertisement, sponsored, anzeige, werbung, publicité, publicidad, publicidade,
   pubblicità, iklan, реклама, 广告, 広告, 광고, article continues below, story continues below,
   continue reading, continue reading below, advertisement continue reading below, show more,
-  show less, show caption, hide caption, back to top, table of contents
+  show less, read more, caption, show caption, hide caption, back to top, table of contents
 `);
 const CROSS_LINK_LABELS = createPhraseSet(`
   related, related article, related articles, related post, related reading, related story, read,
@@ -19,11 +20,18 @@ const CROSS_LINK_LABELS = createPhraseSet(`
 `);
 const SLIDE_COUNTER = /^(?:image |photo |slide )?\d+ ?of ?\d+$/;
 
+/** Returns whether `block` is a paragraph that only links to another of the site's pages. */
+function isLoneSiteLink(block: PageNode): boolean {
+  const isOnlyLinks =
+    block.tag === 'p' && block.mediaCount === 0 && block.linkTextLength === block.textLength;
+  return isOnlyLinks && findNodes(block, ({ tag }) => tag === 'a').every(isSiteLink);
+}
+
 function isInterruption(block: PageNode): boolean {
-  if (isRichBlock(block)) return false;
+  if (block.tag !== 'p' && isRichBlock(block)) return false;
   if (isMostlyLinks(block) && block.textLength <= MAX_CROSS_LINK_LENGTH) {
     const [label] = getBlockText(block).split(':');
-    if (CROSS_LINK_LABELS.has(normalizeWords(label))) return true;
+    if (CROSS_LINK_LABELS.has(normalizeWords(label)) || isLoneSiteLink(block)) return true;
   }
   if (block.textLength > MAX_LABEL_LENGTH) return false;
   const words = normalizeWords(getBlockText(block));

@@ -3,14 +3,15 @@ import { HEADING_TAGS, type PageNode } from '@/page-scripts/extraction/tree/Page
 
 import { getBlockText, isMostlyLinks, isRichBlock } from './blockText';
 
-const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 50;
 const MAX_NOTICE_LENGTH = 400;
+
 /** The largest share of the text that may be dropped from its end. */
 const MAX_DROPPED_SHARE = 0.25;
 
 // These are tested against normalized words.
 const CLOSING_HEADING =
-  /^(?:(?:related|similar|recent|popular|latest|recommended|more|other) (?:posts?|articles?|stories|news|content|reading|blogs?)|related|you (?:may|might) (?:also )?(?:like|enjoy)|read (?:next|more)|up next|(?:about|meet) the authors?|share this(?: \w+)?|leave a (?:comment|reply)|was this \w+ helpful)$/;
+  /^(?:(?:related|similar|recent|popular|latest|recommended|more|other) (?:posts?|articles?|stories|news|content|reading|blogs?)(?: .*)?|related|you (?:may|might) (?:also )?(?:like|enjoy)|read (?:next|more)|up next|(?:about|meet) the authors?|share this(?: \w+)?|leave a (?:comment|reply)|was this \w+ helpful|how useful was this \w+)$/;
 const SOURCES_HEADING =
   /^(?:references|sources|bibliography|notes|quellen|références|referencias|参考文献)$/;
 const APPEAL =

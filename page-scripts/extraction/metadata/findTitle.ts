@@ -1,3 +1,4 @@
+import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import { collapseWhitespace, normalizeWords } from '@/page-scripts/extraction/text';
 
 import type { SiteNameMatcher } from './siteNames';
@@ -28,18 +29,19 @@ function computeSimilarity(left: Set<string>, right: Set<string>): number {
   return sharedCount && (2 * sharedCount) / (left.size + right.size);
 }
 
-/** `expectsSuffix` also removes a short last part that is not a known name of the site. */
+/** Also removes a short last part after a vertical bar or, with `expectsSuffix`, after any separator. */
 function removeSiteName(
   title: string,
   isSiteName: SiteNameMatcher,
   expectsSuffix: boolean
 ): string {
   const separators = [...title.matchAll(TITLE_SEPARATOR)];
-  if (separators.length === 0) return title;
+  if (separators.length === 0 || title.length > MAX_TITLE_LENGTH) return title;
   const [first, last] = [separators[0], separators[separators.length - 1]];
   if (isSiteName(title.slice(0, first.index))) return title.slice(first.index + first[0].length);
   const [head, tail] = [title.slice(0, last.index), title.slice(last.index + last[0].length)];
-  return isSiteName(tail) || (expectsSuffix && tail.length < head.length) ? head : title;
+  const isLabel = (expectsSuffix || last[0].includes('|')) && tail.length < head.length;
+  return isSiteName(tail) || isLabel ? removeSiteName(head, isSiteName, false) : title;
 }
 
 function readHeadingText(node: Node): string {
@@ -79,7 +81,8 @@ export function findTitle(
       })
       .filter(({ text, heading }) => !isSiteName(text) && !isHomeLink(heading))
       .sort((left, right) => right.similarity - left.similarity);
-    if (best && best.similarity >= minSimilarity) return { text: best.text, heading: best.heading };
+    if (best && best.similarity >= minSimilarity)
+      return { text: removeSiteName(best.text, isSiteName, false), heading: best.heading };
   }
   return { text: titles.find((title) => !isSiteName(title)) ?? titles[0], heading: null };
 }

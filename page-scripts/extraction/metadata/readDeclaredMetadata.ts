@@ -71,7 +71,15 @@ export function readDeclaredMetadata(document: Document): DeclaredMetadata {
         document.querySelectorAll<HTMLMetaElement>('meta[name=citation_author]'),
         (meta) => meta.content
       ).join(', '),
-      ...getMeta('author', 'dc.creator', 'dcterms.creator', 'parsely-author', 'article:author')
+      ...getMeta(
+        'author',
+        'dc.creator',
+        'dcterms.creator',
+        'parsely-author',
+        'sailthru.author',
+        'article:author'
+      ),
+      metaTags.get('twitter:label1') === 'Written by' && metaTags.get('twitter:data1')
     ),
     siteName:
       listTexts(...getMeta('og:site_name'), ...listNames(getProperty('publisher'), entities))[0] ??

@@ -1,3 +1,4 @@
+import { isBefore } from '@/page-scripts/extraction/isBefore';
 import { readImageSource, type ImageSource } from '@/page-scripts/extraction/markup/images';
 import { getNames } from '@/page-scripts/extraction/text';
 import {
@@ -53,8 +54,7 @@ function isProminentInHeader(
   titleHeading: Element
 ): boolean {
   const isInHeader =
-    (titleHeading.compareDocumentPosition(image) & Node.DOCUMENT_POSITION_FOLLOWING) !== 0 ||
-    titleHeading.closest('article')?.contains(image);
+    isBefore(titleHeading, image) || titleHeading.closest('article')?.contains(image);
   if (!isInHeader || image.closest('a')) return false;
   const names = `${getNames(image)} ${getNames(image.parentElement ?? image)}`.toLowerCase();
   return (

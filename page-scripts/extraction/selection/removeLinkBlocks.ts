@@ -1,30 +1,36 @@
 import { createWordSet } from '@/page-scripts/extraction/text';
-import { removeSections, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
+import { findNodes, removeSections, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
 
-const CONTAINER_TAGS = createWordSet('article div header section');
-const MAX_LINK_DENSITY = 0.7;
+import { isSiteLink } from './isSiteLink';
 
-/** A list of products or places may link each heading, and a picture its credit, to another site. */
-function isLinkedItem({ element, mediaCount }: PageNode): boolean {
-  const link = element.querySelector<HTMLAnchorElement>(
-    mediaCount > 0 ? 'figcaption a' : 'h2 a, h3 a'
-  );
-  return link !== null && !element.ownerDocument.URL.includes(link.hostname);
-}
+const CONTAINER_TAGS = createWordSet('a article div header section ul');
+const MAX_SECTION_LINK_DENSITY = 0.7;
+const MIN_SITE_LINK_SHARE = 0.5;
+/** Shorter links are buttons and labels, wherever they lead. */
+const MIN_CITATION_LENGTH = 12;
 
 function isLinkBlock(node: PageNode): boolean {
+  if (
+    node.linkTextLength <= node.textLength * MAX_SECTION_LINK_DENSITY ||
+    !CONTAINER_TAGS.has(node.tag)
+  ) {
+    return false;
+  }
+  const { element } = node;
+  if (element.closest('td, th, li, figure, blockquote') || element.querySelector('th'))
+    return false;
+  const links =
+    node.tag === 'a'
+      ? [node]
+      : findNodes(node, ({ tag, textLength }) => tag === 'a' && textLength > 0);
+  if (links.filter(isSiteLink).length >= links.length * MIN_SITE_LINK_SHARE) return true;
   return (
-    node.linkTextLength > node.textLength * MAX_LINK_DENSITY &&
-    CONTAINER_TAGS.has(node.tag) &&
-    !node.element.closest('td, th, li, figure, blockquote') &&
-    !node.element.querySelector(
-      ':is(h2, h3, h4) a[href^="#"], a[href^="#"] > :is(h2, h3, h4), th'
-    ) &&
-    !isLinkedItem(node)
+    node.linkTextLength < links.length * MIN_CITATION_LENGTH &&
+    !element.querySelector('h2, h3, h4, figure, pre')
   );
 }
 
-/** Removes the containers in `section` that are mostly links: teasers, menus and buttons. */
+/** Removes the menus, buttons and lists of the site's other pages from `section`. Sources stay. */
 export function removeLinkBlocks(section: PageNode): PageNode {
   return removeSections(section, isLinkBlock);
 }

@@ -1,5 +1,6 @@
 import { Readability } from '@mozilla/readability';
 
+import { isBefore } from '@/page-scripts/extraction/isBefore';
 import {
   getNodeText,
   listChildNodes,
@@ -7,7 +8,11 @@ import {
 } from '@/page-scripts/extraction/tree/PageNode';
 
 /** Readability's time grows with the number of elements, so paragraphs are joined into passages. */
-const PASSAGES_PER_PAGE = 8;
+const PASSAGES_PER_PAGE = 4;
+/** On a page with more prose, every passage is cut to the same share of its length. */
+const MAX_OUTLINE_LENGTH = 4000;
+const MIN_LEAD_PROSE_LENGTH = 150;
+const MIN_LEAD_PROSE_SHARE = 0.6;
 const INDEX_ATTRIBUTE = 'data-section-index';
 
 function collectPassages(node: PageNode, passageLength: number, passages: string[]): string[] {
@@ -22,29 +27,44 @@ function collectPassages(node: PageNode, passageLength: number, passages: string
   return passages;
 }
 
+/** Templates often set the introduction apart, between the headline and the body. */
+function isLead(section: PageNode, root: PageNode, titleHeading: Element | null): boolean {
+  return (
+    titleHeading !== null &&
+    section.proseLength >=
+      Math.max(MIN_LEAD_PROSE_LENGTH, section.textLength * MIN_LEAD_PROSE_SHARE) &&
+    (isBefore(titleHeading, section.element) || section.element.contains(titleHeading)) &&
+    isBefore(section.element, root.element)
+  );
+}
+
 /**
  * Returns the sections of `page` that Readability takes for the article. It is given an outline:
  * the ancestors of `root`, holding the prose of `root` and of each other section as plain text.
  */
-export function selectSections(page: PageNode, root: PageNode): PageNode[] {
+export function selectSections(
+  page: PageNode,
+  root: PageNode,
+  titleHeading: Element | null
+): PageNode[] {
   const outline = page.element.ownerDocument.implementation.createHTMLDocument();
   const sections: PageNode[] = [];
+  const sampledShare = MAX_OUTLINE_LENGTH / page.proseLength;
 
   function appendOutline(node: PageNode, parent: Element): void {
-    const isLoneParagraph = node.tag === 'p' && node !== root;
-    const container = isLoneParagraph
-      ? parent
-      : parent.appendChild(outline.createElement('article'));
+    const appendContainer = () => parent.appendChild(outline.createElement('article'));
     if (node !== root && node.element.contains(root.element)) {
-      for (const child of listChildNodes(node))
-        if (child.proseLength > 0) appendOutline(child, container);
+      const children = listChildNodes(node).filter((child) => child.proseLength > 0);
+      const container = children.length > 1 ? appendContainer() : parent;
+      children.forEach((child) => appendOutline(child, container));
       return;
     }
+    const container = node.tag === 'p' && node !== root ? parent : appendContainer();
     if (node === root) container.className = 'article';
     for (const passage of collectPassages(node, page.proseLength / PASSAGES_PER_PAGE, [''])) {
       const paragraph = container.appendChild(outline.createElement('p'));
       paragraph.setAttribute(INDEX_ATTRIBUTE, String(sections.length));
-      paragraph.textContent = passage;
+      paragraph.textContent = passage.slice(0, passage.length * sampledShare);
     }
     sections.push(node);
   }
@@ -60,5 +80,7 @@ export function selectSections(page: PageNode, root: PageNode): PageNode[] {
   const indexes = new Set(
     article?.content?.map((paragraph) => paragraph.getAttribute(INDEX_ATTRIBUTE))
   );
-  return sections.filter((_section, index) => indexes.has(String(index)));
+  return sections.filter(
+    (section, index) => indexes.has(String(index)) || isLead(section, root, titleHeading)
+  );
 }

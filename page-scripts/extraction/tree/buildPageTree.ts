@@ -7,7 +7,7 @@ import { createClassClassifier, type ElementKind } from './classifyNames';
 import { createNode, HEADING_TAGS, type PageChild, type PageNode } from './PageNode';
 
 const SKIPPED_TAGS = createWordSet(`
-  canvas datalist dialog input label link map menu meta nav script select source style svg template
+  canvas datalist dialog input link map menu meta nav script select source style svg template
   textarea title
 `);
 const STANDARD_TAGS = new Map(
@@ -40,10 +40,12 @@ function isInSentence(element: Element): boolean {
   );
 }
 
-/** A button holds content when it zooms a picture or asks the question of an accordion. */
-function isContentButton(button: Element): boolean {
+/** A control holds content when it zooms a picture, titles an accordion or labels a checklist item. */
+function isContentControl(control: Element): boolean {
   return (
-    button.querySelector('img, h2, h3, h4') !== null || button.textContent.trim().endsWith('?')
+    control.matches(':is(h2, h3, h4, p) *, li label') ||
+    control.querySelector('img, h2, h3, h4') !== null ||
+    control.textContent.trim().endsWith('?')
   );
 }
 
@@ -59,7 +61,7 @@ function getNodeTag(element: Element, tag: string, kind: ElementKind): string {
 }
 
 /**
- * Builds the tree of the visible content of `root`, without `excludedElements`, the title, comments
+ * Builds the tree of the visible content of `root`, without `excludedElements`, comments
  * and small boilerplate. No ancestor of `titleHeading` counts as comments or boilerplate.
  */
 export function buildPageTree(
@@ -83,11 +85,10 @@ export function buildPageTree(
   function buildNode(element: Element, isInText: boolean): PageNode | null {
     const pageTag = element.localName;
     if (isFormulaElement(element, pageTag)) return createNode(element, 'math', []);
-    if (SKIPPED_TAGS.has(pageTag) || element === titleHeading || excludedElements.has(element)) {
-      return null;
-    }
-    if (pageTag === 'button' && !element.closest('h2, h3, h4') && !isContentButton(element))
-      return null;
+    if (SKIPPED_TAGS.has(pageTag) || excludedElements.has(element)) return null;
+    // The title is not written, but later steps need its position.
+    if (element === titleHeading) return createNode(element, pageTag, []);
+    if ((pageTag === 'button' || pageTag === 'label') && !isContentControl(element)) return null;
 
     const className = element.getAttribute('class');
     const kind = classifyElement(

@@ -8,6 +8,8 @@ const BOILERPLATE_ROLES = createWordSet(`
 `);
 /** An aside that the author wrote as part of the text. */
 const CALLOUT_CLASS = /note|callout|admonition|warning|\btip|ingredient/i;
+const SHARE_URL = /\/(?:sharer|shareArticle|intent\/tweet|pin\/create)/;
+const COLLAPSIBLE_SELECTOR = '[class*=ccordion], [class*=collaps], [class*=faq], [class*=spoiler]';
 const HIDING_STYLE = /display: ?none|visibility: ?hidden/;
 
 /**
@@ -26,6 +28,23 @@ function hasHidingAttribute(element: Element): boolean {
   );
 }
 
+/** Returns whether a hidden element is text that the page reveals on a tap. */
+function isCollapsedPanel(element: Element): boolean {
+  return (
+    element.querySelector('p') !== null &&
+    [element, element.parentElement].some((other) => other?.matches(COLLAPSIBLE_SELECTOR))
+  );
+}
+
+/** A picture that opens in a popup has the popup's name. */
+function isLightboxPicture(element: Element, tag: string): boolean {
+  return (
+    (tag === 'img' ||
+      ((tag === 'a' || tag === 'figure') && element.querySelector('img') !== null)) &&
+    /popup|modal/i.test(element.className)
+  );
+}
+
 /** Documentation tools give a section the id of its heading, which may be "Comments" or "Cookies". */
 function isNamedAfterHeading(element: Element, id: string): boolean {
   const heading = element.matches('section, .section') && element.querySelector('h2, h3, h4');
@@ -41,15 +60,16 @@ export function classifyElement(
   tag: string,
   classKind: ElementKind
 ): ElementKind {
-  if (classKind === 'formula' || classKind === 'hidden' || classKind === 'collapsed')
-    return classKind;
+  if (classKind === 'formula') return classKind;
+  if (classKind === 'hidden') return isCollapsedPanel(element) ? 'content' : 'hidden';
   if (element.matches('[hidden], [style], [aria-hidden], [role], [itemprop]')) {
-    if (hasHidingAttribute(element)) return 'hidden';
+    if (hasHidingAttribute(element) && !isCollapsedPanel(element)) return 'hidden';
     if (classKind === 'discussion') return classKind;
     if (BOILERPLATE_ROLES.has(element.getAttribute('role') ?? '')) return 'boilerplate';
     if (element.getAttribute('itemprop') === 'author') return 'boilerplate';
   }
-  if (classKind !== 'content') return classKind;
+  if (classKind !== 'content') return isLightboxPicture(element, tag) ? 'content' : classKind;
+  if (tag === 'a' && SHARE_URL.test(element.getAttribute('href') ?? '')) return 'boilerplate';
   if (BOILERPLATE_TAGS.has(tag) && !CALLOUT_CLASS.test(element.className)) return 'boilerplate';
 
   const id = element.getAttribute('id');

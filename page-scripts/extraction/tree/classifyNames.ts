@@ -2,7 +2,7 @@ import { createWordSet } from '@/page-scripts/extraction/text';
 
 /** What an element's markup says that it is. */
 export type ElementKind =
-  'content' | 'hidden' | 'collapsed' | 'formula' | 'caption' | 'discussion' | 'boilerplate';
+  'content' | 'hidden' | 'formula' | 'caption' | 'discussion' | 'boilerplate';
 
 const HIDING_CLASSES = createWordSet(`
   d-none hidden hide off-screen screen-reader-text sr-only visually-hidden visuallyhidden
@@ -29,7 +29,6 @@ const KIND_WORDS: [ElementKind, string][] = [
     toc toolbar trending`,
   ],
   ['caption', 'caption credit figcaption thumbcaption'],
-  ['collapsed', 'accordion answer collapse collapsed collapsible faq spoiler'],
 ];
 const WORD_RANKS = new Map(
   KIND_WORDS.flatMap(([, words], rank) => [...createWordSet(words)].map((word) => [word, rank]))
