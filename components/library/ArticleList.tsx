@@ -34,7 +34,7 @@ export function ArticleList({ view, selection, openArticleId, onOpenArticle }: P
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [readingFilter, scope, searchQuery]);
+  }, [searchQuery]);
 
   function renderArticle({ item: article, index }: ListRenderItemInfo<Article>) {
     const actions = selection.isActive ? [] : getActions([article.id]);
@@ -74,6 +74,8 @@ export function ArticleList({ view, selection, openArticleId, onOpenArticle }: P
   return (
     <>
       <FlashList
+        // Another list starts at the top, without first rendering rows at the previous offset.
+        key={[scope, readingFilter, searchQuery !== undefined].join()}
         ref={listRef}
         data={articles}
         keyExtractor={(article) => article.id}

@@ -8,6 +8,9 @@ import type { FileSystem } from '@/lib/services/FileSystem';
 
 type StorageServices = Pick<CoreServices, 'cacheFiles' | 'documentFiles' | 'keyValueStorage'>;
 
+const COLLECTION_PATH = /^library\/\w+\.json$/;
+const WRITE_DELAY_MS = 10;
+
 function addBlobUris(fileSystem: FileSystem): FileSystem {
   return {
     ...fileSystem,
@@ -39,10 +42,16 @@ export async function createPersistentStorage(): Promise<StorageServices> {
   };
 }
 
+/** On a phone, storing a collection always outlasts the render that follows the press. */
+async function delayCollectionWrite(path: string) {
+  if (COLLECTION_PATH.test(path))
+    await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+}
+
 export function createTemporaryStorage(): StorageServices {
   return {
     cacheFiles: addBlobUris(createMemoryFileSystem()),
-    documentFiles: addBlobUris(createMemoryFileSystem()),
+    documentFiles: addBlobUris(createMemoryFileSystem([], delayCollectionWrite)),
     keyValueStorage: createMemoryKeyValueStorage(),
   };
 }

@@ -25,13 +25,14 @@ export function createArticleFinder() {
   }
 
   return async (database: SqlDatabase, terms: string[]): Promise<SearchMatches> => {
-    await cacheNewRows(database);
     const { sql, parameters } = createSearchStatement(terms);
-    const [{ rowIds }] = await database.getAllAsync<{ rowIds: string }>(sql, parameters);
+    const [result] = await database.getAllAsync<{ rowIds: string }>(sql, parameters);
+    const rowIds: number[] = JSON.parse(result.rowIds);
+    if (rowIds.some((rowId) => rowId > maxCachedRowId)) await cacheNewRows(database);
 
     const articleIds = new Set<string>();
     const titleMatchIds = new Set<string>();
-    for (const rowId of JSON.parse(rowIds) as number[]) {
+    for (const rowId of rowIds) {
       const row = rowsById.get(rowId);
       if (!row) throw new Error(`Search index has no entry for rowId ${rowId}`);
       articleIds.add(row.articleId);
