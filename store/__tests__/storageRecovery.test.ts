@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeCoreServices, type FakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
 import { createInterruptedFileSystem, readAllFiles } from '@/dev/testing/fileSystemFaults';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPassageAnchor } from '@/lib/notebook/createPassageAnchor';
 import { findPassageRange } from '@/lib/notebook/findPassageRange';
