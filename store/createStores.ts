@@ -4,6 +4,7 @@ import { createArticleDeletionStore } from './articleDeletionStore';
 import { createArticleEditorStore } from './articleEditorStore';
 import { createArticleSearchStore } from './articleSearchStore';
 import { createCollections } from './collections';
+import { createExportStore } from './exportStore';
 import { createFavoritesStore } from './favoritesStore';
 import { createFolderEditorStore } from './folderEditorStore';
 import { createImagesStore } from './imagesStore';
@@ -41,6 +42,7 @@ export function createStores(services: CoreServices) {
     articleDeletion: createArticleDeletionStore(context, library, readingPositions),
     articleEditor: createArticleEditorStore(context),
     articleSearch: createArticleSearchStore(context, searchIndex),
+    exports: createExportStore(context),
     favorites: createFavoritesStore(context),
     folderEditor: createFolderEditorStore(context),
     images,

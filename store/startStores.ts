@@ -18,6 +18,7 @@ function updateDerivedData(stores: Stores) {
 
 /** Loads the collections and resumes background work. Runs once Home is on screen. */
 export async function startBackgroundWork(stores: Stores): Promise<void> {
+  void stores.exports.getState().deleteStaleFiles();
   void stores.incognito.getState().prepareProfiles();
 
   await Promise.all([

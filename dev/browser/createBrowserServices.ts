@@ -1,5 +1,6 @@
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
+import { createFakePdfPrinter } from '@/dev/fakes/createFakePdfPrinter';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
 import { createFakeSyncDirectory } from '@/dev/fakes/createFakeSyncDirectory';
 import { createFakeWebsiteData } from '@/dev/fakes/createFakeWebsiteData';
@@ -13,6 +14,7 @@ import type { Services } from '@/services/Services';
 import { createPersistentStorage, createTemporaryStorage } from './createBrowserStorage';
 import { createFrameWebView } from './createFrameWebView';
 import { createPreviewSearchIndex } from './createPreviewSearchIndex';
+import { downloadShareSheet } from './downloadShareSheet';
 import { convertToLocalUrl } from './siteUrls';
 
 /** Returns the browser preview's services. docs/testing.md lists the query parameters. */
@@ -39,7 +41,9 @@ export async function createBrowserServices(): Promise<Services> {
     crypto: expoCrypto,
     httpClient: createHttpClient(fetchSampleFile),
     networkStatus,
+    pdfPrinter: createFakePdfPrinter(parameters.get('printer')),
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
+    shareSheet: downloadShareSheet,
     summarizer: createFakeSummarizer(parameters.get('summarizer')),
     syncStore: createBatchSyncStore(
       parameters.has('androidBackup') ? 'backup' : 'cloud',

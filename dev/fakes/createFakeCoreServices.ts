@@ -5,6 +5,8 @@ import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
 
 import { createFakeHttpClient } from './createFakeHttpClient';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
+import { createFakePdfPrinter } from './createFakePdfPrinter';
+import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeSummarizer } from './createFakeSummarizer';
 import { createFakeSyncDirectory } from './createFakeSyncDirectory';
 import { createFakeWebsiteData } from './createFakeWebsiteData';
@@ -26,7 +28,9 @@ export function createFakeCoreServices() {
     httpClient: createFakeHttpClient(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
+    pdfPrinter: createFakePdfPrinter(),
     searchIndex: createMemorySearchIndex(),
+    shareSheet: createFakeShareSheet(),
     summarizer: createFakeSummarizer(),
     syncStore: createBatchSyncStore('cloud', createFakeSyncDirectory(), crypto),
     websiteData: createFakeWebsiteData(),

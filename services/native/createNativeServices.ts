@@ -12,6 +12,8 @@ import { createNativeWebsiteData } from './createNativeWebsiteData';
 import { createNetInfoStatus } from './createNetInfoStatus';
 import { createPlatformSyncStore } from './createPlatformSyncStore';
 import { expoCrypto } from './expoCrypto';
+import { expoPdfPrinter } from './expoPdfPrinter';
+import { expoShareSheet } from './expoShareSheet';
 import { nativeAppWindow } from './nativeAppWindow';
 
 export function createNativeServices(): Services {
@@ -23,7 +25,9 @@ export function createNativeServices(): Services {
     httpClient: createHttpClient(fetch),
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
+    pdfPrinter: expoPdfPrinter,
     searchIndex: createExpoSearchIndex(Paths.cache),
+    shareSheet: expoShareSheet,
     summarizer: createAppleSummarizer(),
     syncStore: createPlatformSyncStore(),
     websiteData: createNativeWebsiteData(),
