@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useIncognitoProtection } from '@/components/browser/useIncognitoProtection';
+import { SerialPageLoader } from '@/components/serial/SerialPageLoader';
 import { RootStack } from '@/components/ui/RootStack';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
@@ -42,6 +43,7 @@ export default function RootLayout() {
       <KeyboardProvider>
         <ThemeProvider>
           <SystemBars />
+          <SerialPageLoader />
           <RootStack />
           <ToastHost />
         </ThemeProvider>

@@ -1,16 +1,7 @@
+import { concatenateBytes } from '@/lib/bytes/concatenateBytes';
 import type { HttpClient } from '@/lib/services/HttpClient';
 
 type FetchFunction = (url: string, init: RequestInit) => Promise<Response>;
-
-function concatenateChunks(chunks: Uint8Array[], byteLength: number): Uint8Array {
-  const bytes = new Uint8Array(byteLength);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 async function readResponseBody(response: Response, maxBytes: number) {
   const reader = response.body?.getReader();
@@ -22,7 +13,7 @@ async function readResponseBody(response: Response, maxBytes: number) {
     chunks.push(value);
     byteLength += value.length;
   }
-  return { bytes: concatenateChunks(chunks, byteLength), isTruncated: byteLength > maxBytes };
+  return { bytes: concatenateBytes(chunks), isTruncated: byteLength > maxBytes };
 }
 
 export function createHttpClient(fetchResponse: FetchFunction): HttpClient {

@@ -3,6 +3,7 @@ import type { CoreServices } from '@/lib/services/CoreServices';
 import { createArticleDeletionStore } from './articleDeletionStore';
 import { createArticleEditorStore } from './articleEditorStore';
 import { createArticleSearchStore } from './articleSearchStore';
+import { createBackupStore } from './backup/backupStore';
 import { createCollections } from './collections';
 import { createExportStore } from './exportStore';
 import { createFavoritesStore } from './favoritesStore';
@@ -16,6 +17,7 @@ import { createNotebookStore } from './notebookStore';
 import { createPreferencesStore } from './preferencesStore';
 import { createReadingPositionsStore } from './readingPositionsStore';
 import { createSearchIndexStore } from './searchIndexStore';
+import { createSerialStore } from './serial/serialStore';
 import type { StoreContext } from './StoreContext';
 import { createSyncControlStore } from './sync/syncControlStore';
 import { createToastStore } from './toastStore';
@@ -43,6 +45,7 @@ export function createStores(services: CoreServices) {
     articleEditor: createArticleEditorStore(context),
     articleSearch: createArticleSearchStore(context, searchIndex),
     exports: createExportStore(context),
+    backup: createBackupStore(context, library, images),
     favorites: createFavoritesStore(context),
     folderEditor: createFolderEditorStore(context),
     images,
@@ -52,6 +55,7 @@ export function createStores(services: CoreServices) {
     notebook: createNotebookStore(context),
     readingPositions,
     searchIndex,
+    serial: createSerialStore(context, library),
     sync: createSyncControlStore({ ...context, images, library }),
     visits: createVisitsStore(context),
   };

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { processInBatches } from '@/lib/async/processInBatches';
 import type { ArticleImage } from '@/lib/images/articleImage';
 import { createFileImageCache, type ImageCache } from '@/lib/images/imageCache';
 import { createImageLoader, type ImageLoader } from '@/lib/images/imageLoader';
@@ -12,6 +13,9 @@ import { parseValidItems } from '@/lib/storage/parseValidItems';
 
 import { createPersistedValue } from './persistedValue';
 import type { StoreContext } from './StoreContext';
+
+/** The pending list is rewritten once per this many articles, as it is long after a restore. */
+const DOWNLOAD_BATCH_SIZE = 50;
 
 interface ImagesState {
   /** Articles with images left to download. Persisted, so that downloads resume after a kill. */
@@ -33,7 +37,7 @@ interface ImagesState {
 
 export function createImagesStore(context: StoreContext) {
   const { articles, crypto, documentFiles, httpClient, network } = context;
-  const enqueueArticle = pLimit(1);
+  const enqueueArticle = pLimit(2);
   const loaders = new Map<string, ImageLoader>();
 
   const getCache = (articleId: string) => createFileImageCache(documentFiles, crypto, articleId);
@@ -57,13 +61,26 @@ export function createImagesStore(context: StoreContext) {
       return (await get().loadImage(articleId, url)).status !== 'pending';
     }
 
-    async function downloadArticleImages(articleId: string) {
+    /** Resolves to whether the article needs no further attempt. */
+    async function downloadArticleImages(articleId: string): Promise<boolean> {
+      if (!network.getState().isOnline) return false;
       const metadata = articles.getState().getRecord(articleId);
       const body = metadata && (await readBody(documentFiles, metadata));
       const urls = metadata && body ? listImageUrls({ metadata, body }) : [];
       const results = await Promise.all(urls.map((url) => ensureImage(articleId, url)));
-      set({ revision: get().revision + 1 });
-      if (results.every(Boolean)) await updateValue((ids) => ids.filter((id) => id !== articleId));
+      if (urls.length > 0) set({ revision: get().revision + 1 });
+      return results.every(Boolean);
+    }
+
+    async function downloadBatch(articleIds: string[]) {
+      const finishedIds = new Set<string>();
+      // Articles are enqueued one at a time, so a new one does not wait for a whole backlog.
+      for (const articleId of articleIds) {
+        if (await enqueueArticle(() => downloadArticleImages(articleId)))
+          finishedIds.add(articleId);
+      }
+      if (finishedIds.size > 0)
+        await updateValue((ids) => ids.filter((id) => !finishedIds.has(id)));
     }
 
     return {
@@ -76,12 +93,8 @@ export function createImagesStore(context: StoreContext) {
 
       async downloadImages(articleIds = get().pendingArticleIds) {
         await articles.getState().loadRecords();
-        if (articles.getState().status !== 'ready') return;
-        // Articles are enqueued one at a time, so a new one does not wait for a whole backlog.
-        for (const articleId of articleIds) {
-          if (!network.getState().isOnline) return;
-          await enqueueArticle(() => downloadArticleImages(articleId));
-        }
+        if (articles.getState().status !== 'ready' || !network.getState().isOnline) return;
+        await processInBatches(articleIds, DOWNLOAD_BATCH_SIZE, downloadBatch);
       },
 
       loadImage: (articleId, url) =>

@@ -6,11 +6,13 @@ import { Backdrop } from '@/components/ui/Backdrop';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Sidebar } from '@/components/ui/Sidebar';
 import { TabScene } from '@/components/ui/TabScene';
+import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { useLayout } from '@/hooks/useLayout';
 
 export default function TabsLayout() {
   const { hasSidebar } = useLayout();
   const TabNavigation = hasSidebar ? Sidebar : BottomBar;
+  useIncomingLinks();
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { useArticleActions } from '@/components/library/useArticleActions';
 import { NoteSheet } from '@/components/notebook/NoteSheet';
+import { SerialSheet } from '@/components/serial/SerialSheet';
 import { SummarySheet } from '@/components/summary/SummarySheet';
 import { useOpenArticle } from '@/hooks/useOpenArticle';
 import type { NoteDraft } from '@/store/notebookStore';
@@ -10,7 +11,7 @@ import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
 import type { ReaderHistory } from './useReaderHistory';
 
 export type ReaderSheet =
-  | { kind: 'settings' | 'menu' | 'chapters' }
+  | { kind: 'settings' | 'menu' | 'chapters' | 'serial' }
   | { kind: 'note'; note: NoteDraft }
   | { kind: 'summary'; inputText: string };
 
@@ -39,8 +40,13 @@ export function ReaderSheets({ sheet, history, onSheetChange, onFind }: Props) {
         />
       )}
       {sheet?.kind === 'chapters' && (
-        <ChaptersSheet onOpenChapter={history.openChapter} onClose={closeSheet} />
+        <ChaptersSheet
+          onOpenChapter={history.openChapter}
+          onSaveChapters={() => onSheetChange({ kind: 'serial' })}
+          onClose={closeSheet}
+        />
       )}
+      {sheet?.kind === 'serial' && <SerialSheet onClose={closeSheet} />}
       {sheet?.kind === 'note' && <NoteSheet note={sheet.note} onClose={closeSheet} />}
       {sheet?.kind === 'summary' && (
         <SummarySheet inputText={sheet.inputText} onClose={closeSheet} />

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { BackupCard } from '@/components/backup/BackupCard';
 import { SyncCard } from '@/components/sync/SyncCard';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
         <AppearanceCard />
         <BrowsingCard />
         <SyncCard />
+        <BackupCard />
         <AboutCard />
         <AppText variant="caption" isCentered>
           {settingsStrings.version(Constants.expoConfig?.version ?? '')}

@@ -1,4 +1,5 @@
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
+import { createFakeIncomingLinks } from '@/dev/fakes/createFakeIncomingLinks';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
 import { createFakePdfPrinter } from '@/dev/fakes/createFakePdfPrinter';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
@@ -11,6 +12,7 @@ import { createHttpClient } from '@/services/createHttpClient';
 import { expoCrypto } from '@/services/native/expoCrypto';
 import type { Services } from '@/services/Services';
 
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { createPersistentStorage, createTemporaryStorage } from './createBrowserStorage';
 import { createFrameWebView } from './createFrameWebView';
 import { createPreviewSearchIndex } from './createPreviewSearchIndex';
@@ -39,7 +41,9 @@ export async function createBrowserServices(): Promise<Services> {
     ...(hasSampleData ? createTemporaryStorage() : await createPersistentStorage()),
     appWindow: createFakeAppWindow(),
     crypto: expoCrypto,
+    documentPicker: browserDocumentPicker,
     httpClient: createHttpClient(fetchSampleFile),
+    incomingLinks: createFakeIncomingLinks(parameters.get('sharedText')),
     networkStatus,
     pdfPrinter: createFakePdfPrinter(parameters.get('printer')),
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),

@@ -3,7 +3,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { CoreServices } from '@/lib/services/CoreServices';
 import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
 
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeHttpClient } from './createFakeHttpClient';
+import { createFakeIncomingLinks } from './createFakeIncomingLinks';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createFakePdfPrinter } from './createFakePdfPrinter';
 import { createFakeShareSheet } from './createFakeShareSheet';
@@ -25,7 +27,9 @@ export function createFakeCoreServices() {
     cacheFiles: createMemoryFileSystem(),
     crypto,
     documentFiles: createMemoryFileSystem(),
+    documentPicker: createFakeDocumentPicker(),
     httpClient: createFakeHttpClient(),
+    incomingLinks: createFakeIncomingLinks(),
     keyValueStorage: createMemoryKeyValueStorage(),
     networkStatus: createFakeNetworkStatus(),
     pdfPrinter: createFakePdfPrinter(),

@@ -1,6 +1,8 @@
 import type { CryptoProvider } from './CryptoProvider';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileSystem } from './FileSystem';
 import type { HttpClient } from './HttpClient';
+import type { IncomingLinks } from './IncomingLinks';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkStatus } from './NetworkStatus';
 import type { PdfPrinter } from './PdfPrinter';
@@ -16,7 +18,9 @@ export interface CoreServices {
   cacheFiles: FileSystem;
   crypto: CryptoProvider;
   documentFiles: FileSystem;
+  documentPicker: DocumentPicker;
   httpClient: HttpClient;
+  incomingLinks: IncomingLinks;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   pdfPrinter: PdfPrinter;

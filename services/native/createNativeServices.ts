@@ -9,9 +9,11 @@ import { createAppleSummarizer } from './createAppleSummarizer';
 import { createExpoFileSystem } from './createExpoFileSystem';
 import { createExpoSearchIndex } from './createExpoSearchIndex';
 import { createNativeWebsiteData } from './createNativeWebsiteData';
+import { createIncomingLinks } from './createIncomingLinks';
 import { createNetInfoStatus } from './createNetInfoStatus';
 import { createPlatformSyncStore } from './createPlatformSyncStore';
 import { expoCrypto } from './expoCrypto';
+import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoPdfPrinter } from './expoPdfPrinter';
 import { expoShareSheet } from './expoShareSheet';
 import { nativeAppWindow } from './nativeAppWindow';
@@ -22,7 +24,9 @@ export function createNativeServices(): Services {
     cacheFiles: createExpoFileSystem(Paths.cache),
     crypto: expoCrypto,
     documentFiles: createExpoFileSystem(Paths.document),
+    documentPicker: expoDocumentPicker,
     httpClient: createHttpClient(fetch),
+    incomingLinks: createIncomingLinks(),
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
     pdfPrinter: expoPdfPrinter,

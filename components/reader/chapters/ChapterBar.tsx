@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarButton } from '@/components/reader/BarButton';
 import { readerStrings } from '@/constants/strings/reader';
 import { useOpenArticle } from '@/hooks/useOpenArticle';
-import type { ChapterLink } from '@/lib/records/article';
+import { findAdjacentChapterUrl } from '@/lib/reader/findAdjacentChapterUrl';
 
 interface Props {
   onOpenChapter(url: string): void;
@@ -13,11 +13,11 @@ interface Props {
 const strings = readerStrings.chapters;
 
 export function ChapterBar({ onOpenChapter, onOpenContents }: Props) {
-  const { chapterLinks } = useOpenArticle().content.body;
+  const { metadata, body } = useOpenArticle().content;
 
-  function createPressHandler(relation: ChapterLink['relation']) {
-    const link = chapterLinks.find((candidate) => candidate.relation === relation);
-    return link && (() => onOpenChapter(link.url));
+  function createPressHandler(relation: 'next' | 'previous') {
+    const url = findAdjacentChapterUrl(metadata.url, body.chapterLinks, relation);
+    return url ? () => onOpenChapter(url) : undefined;
   }
 
   return (

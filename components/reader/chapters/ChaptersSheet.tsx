@@ -3,11 +3,14 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { readerStrings } from '@/constants/strings/reader';
+import { serialStrings } from '@/constants/strings/serial';
 import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useOverlay } from '@/hooks/useOverlay';
+import { findAdjacentChapterUrl } from '@/lib/reader/findAdjacentChapterUrl';
 import { listContentsRows, type ContentsRow } from '@/lib/reader/listContentsRows';
 
 import { ContentsListRow } from './ContentsListRow';
@@ -18,10 +21,11 @@ const CONTEXT_ROW_COUNT = 3;
 
 interface Props {
   onOpenChapter(url: string): void;
+  onSaveChapters(): void;
   onClose(): void;
 }
 
-export function ChaptersSheet({ onOpenChapter, onClose }: Props) {
+export function ChaptersSheet({ onOpenChapter, onSaveChapters, onClose }: Props) {
   const { content, viewStore } = useOpenArticle();
   const overlay = useOverlay(onClose);
   const headings = useStore(viewStore, (state) => state.headings);
@@ -30,6 +34,7 @@ export function ChaptersSheet({ onOpenChapter, onClose }: Props) {
   const height = Math.min(maxHeight, rows.length * TOUCH_TARGET_SIZE + SPACING.lg);
   const currentIndex = rows.findIndex((row) => row.kind === 'chapter' && row.isCurrent);
   const isCurrentBelowFold = (currentIndex + 1) * TOUCH_TARGET_SIZE > height;
+  const nextUrl = findAdjacentChapterUrl(content.metadata.url, content.body.chapterLinks, 'next');
 
   function openRow(row: ContentsRow) {
     if (row.kind === 'chapter' && !row.isCurrent)
@@ -46,6 +51,15 @@ export function ChaptersSheet({ onOpenChapter, onClose }: Props) {
       title={readerStrings.chapters.title}
       subtitle={content.metadata.siteName}
       isScrollable={false}
+      footer={
+        nextUrl !== undefined && (
+          <Button
+            icon="download-outline"
+            label={serialStrings.title}
+            onPress={() => overlay.closeThen(onSaveChapters)}
+          />
+        )
+      }
     >
       <View style={[styles.list, { height }]}>
         <FlashList
