@@ -12,6 +12,7 @@ import type { Article } from '@/lib/records/article';
 import { formatDay } from '@/lib/text/formatDay';
 
 const BADGE_SIZE = 14;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The site, reading time, saved date, favorite badge and reading progress of a row. */
 export function ArticleDetails({ article }: { article: Article }) {
@@ -21,6 +22,11 @@ export function ArticleDetails({ article }: { article: Article }) {
     (state) => state.positionsByArticleId.get(article.id)?.progress ?? 0
   );
   const status = getReadingStatus(progress);
+  const details = [
+    article.siteName,
+    libraryStrings.readingMinutes(article.readingMinutes),
+    formatDay(article.savedAt).replaceAll(' ', NO_BREAK_SPACE),
+  ];
 
   return (
     <View style={styles.details}>
@@ -35,11 +41,8 @@ export function ArticleDetails({ article }: { article: Article }) {
             <Icon name="checkmark-circle" size={BADGE_SIZE} color={colors.accent} />
           </View>
         )}
-        <AppText variant="caption" numberOfLines={1} style={styles.siteName}>
-          {article.siteName}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1} style={styles.times}>
-          {`· ${libraryStrings.readingMinutes(article.readingMinutes)} · ${formatDay(article.savedAt)}`}
+        <AppText variant="caption" numberOfLines={2} style={styles.text}>
+          {details.join(' · ')}
         </AppText>
       </View>
       {status === 'inProgress' && (
@@ -55,9 +58,8 @@ export function ArticleDetails({ article }: { article: Article }) {
 
 const styles = StyleSheet.create({
   details: { paddingBottom: SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, overflow: 'hidden' },
-  siteName: { flexShrink: 1 },
-  times: { flexShrink: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1 },
   // Outside the layout, so that starting an article does not change the height of its row.
   progress: { position: 'absolute', bottom: -SPACING.xs, width: 96 },
 });

@@ -58,7 +58,9 @@ test('a search result opens at its match', async ({ page }) => {
   await openSampleLibrary(page);
 
   await searchLibrary(page, 'FACADE');
-  await getLibraryRows(page).filter({ hasText: 'façade' }).first().click();
+  // An ellipsis starts the excerpt of a match in the text, as opposed to one in the title.
+  const textMatches = getLibraryRows(page).filter({ hasText: /….*façade/ });
+  await textMatches.first().click();
 
   await expect(getArticle(page).locator('mark', { hasText: 'façade' }).first()).toBeInViewport();
 });
