@@ -22,6 +22,10 @@ export const MAX_VISIT_COUNT = 1_000;
 export const MAX_PLAYBACK_POSITION_COUNT = 1_000;
 export const MAX_READING_POSITION_COUNT = 10_000;
 
+// An export is built in memory, and HTML holds its images as one base64 string.
+export const MAX_EXPORT_BOOK_BYTES = 120 * BYTES_PER_MEGABYTE;
+export const MAX_EXPORT_PAGE_BYTES = 30 * BYTES_PER_MEGABYTE;
+
 export const MAX_BACKUP_ARTICLE_COUNT = 50_000;
 export const MAX_BACKUP_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_BACKUP_ENTRY_BYTES = 50 * BYTES_PER_MEGABYTE;

@@ -5,7 +5,7 @@ import { createArticleEditorStore } from './articleEditorStore';
 import { createArticleSearchStore } from './articleSearchStore';
 import { createBackupStore } from './backup/backupStore';
 import { createCollections } from './collections';
-import { createExportStore } from './exportStore';
+import { createExportStore } from './export/exportStore';
 import { createFavoritesStore } from './favoritesStore';
 import { createFolderEditorStore } from './folderEditorStore';
 import { createImagesStore } from './imagesStore';
@@ -44,7 +44,7 @@ export function createStores(services: CoreServices) {
     articleDeletion: createArticleDeletionStore(context, library, readingPositions),
     articleEditor: createArticleEditorStore(context),
     articleSearch: createArticleSearchStore(context, searchIndex),
-    exports: createExportStore(context),
+    exports: createExportStore({ ...context, images, library }),
     backup: createBackupStore(context, library, images),
     favorites: createFavoritesStore(context),
     folderEditor: createFolderEditorStore(context),

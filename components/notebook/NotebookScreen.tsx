@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { NotebookExportButton } from '@/components/export/NotebookExportButton';
 import { Button } from '@/components/ui/Button';
 import { CollectionGate } from '@/components/ui/CollectionGate';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,7 +25,10 @@ export function NotebookScreen() {
   const [menuNote, setMenuNote] = useState<Note | null>(null);
 
   return (
-    <Screen title={commonStrings.tabs.notebook}>
+    <Screen
+      title={commonStrings.tabs.notebook}
+      actions={notes.length > 0 && <NotebookExportButton noteCount={notes.length} />}
+    >
       <CollectionGate collection="notes" loadingMessage={notebookStrings.loading}>
         {notes.length === 0 ? (
           <ScreenScrollView isCentered>
