@@ -5,7 +5,7 @@ import { libraryStrings } from '@/constants/strings/library';
 import { createCoalescedTask } from '@/lib/async/createCoalescedTask';
 import { processInBatches } from '@/lib/async/processInBatches';
 import type { Article } from '@/lib/records/article';
-import type { Tombstone } from '@/lib/records/record';
+import { createDerivedTimestamp, type Tombstone } from '@/lib/records/record';
 import type { Summary } from '@/lib/records/summary';
 import { getArticleDirectory } from '@/lib/storage/articleBodyFiles';
 
@@ -40,8 +40,19 @@ export function createArticleDeletionStore(
     return summaries.getState().records.filter(({ articleId }) => articleIds.has(articleId));
   }
 
-  function deleteSummaries(articleIds: Set<string>) {
-    return summaries.getState().deleteRecords(findSummaries(articleIds).map(({ id }) => id));
+  /** A summary newer than its article's deletion stays: sync can deliver an Undo in two parts. */
+  function deleteOrphanedSummaries(articleIds: Set<string>) {
+    const getDeletionTime = (articleId: string) =>
+      articles.getState().recordsById.get(articleId)?.updatedAt ?? '';
+    return summaries.getState().upsertRecords(() =>
+      findSummaries(articleIds)
+        .filter(({ articleId, updatedAt }) => updatedAt <= getDeletionTime(articleId))
+        .map((summary) => ({
+          id: summary.id,
+          updatedAt: createDerivedTimestamp(summary),
+          deleted: true,
+        }))
+    );
   }
 
   async function deleteReadingPositions(articleIds: Set<string>) {
@@ -72,7 +83,7 @@ export function createArticleDeletionStore(
     if (tombstones.length === 0) return;
 
     const articleIds = new Set(tombstones.map(({ id }) => id));
-    await Promise.all([deleteSummaries(articleIds), deleteReadingPositions(articleIds)]);
+    await Promise.all([deleteOrphanedSummaries(articleIds), deleteReadingPositions(articleIds)]);
     await processInBatches(tombstones, PURGE_BATCH_SIZE, (batch) =>
       library.getState().enqueueFileTask(() => deleteFiles(batch))
     );
@@ -113,7 +124,7 @@ export function createArticleDeletionStore(
         undoableDeletions.delete(deletion);
         return false;
       }
-      await deleteSummaries(articleIds);
+      await summaries.getState().deleteRecords(deletion.summaries.map(({ id }) => id));
       offerUndo(deletion, libraryStrings.toasts.deleted(deletion.articles.length));
       return true;
     },

@@ -90,6 +90,21 @@ it('spreads an edit from a device whose clock is behind', async () => {
   expect(phone.articles.getState().getRecord(id)?.isFavorite).toBe(true);
 });
 
+it("keeps a summary whose Undo arrives before its article's", async () => {
+  const { id } = await shareArticle();
+  await phone.notebook.getState().saveSummary(id, 'Short.');
+  await phone.articleDeletion.getState().deleteArticles([id]);
+  await syncInOrder(phone, tablet);
+  jest.advanceTimersByTime(1_000);
+  phone.toast.getState().runToastAction();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await tablet.summaries.getState().upsertRecords(() => phone.summaries.getState().records);
+  await tablet.articleDeletion.getState().purgeDeletedArticles();
+
+  expect(tablet.summaries.getState().records).toMatchObject([{ text: 'Short.' }]);
+});
+
 it('uploads one batch and no body for a favorite', async () => {
   const { id } = await shareArticle();
   const writeFile = jest.spyOn(remote, 'writeFile');
