@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
+import { SerialProgressCard } from '@/components/serial/SerialProgressCard';
 import { Button } from '@/components/ui/Button';
 import { CollectionGate } from '@/components/ui/CollectionGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { CARD_GAP, SCREEN_GUTTER } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { libraryStrings } from '@/constants/strings/library';
 import type { ReaderFocus } from '@/lib/reader/ReaderTarget';
@@ -56,6 +59,7 @@ export function LibraryListPane({ openArticleId, onOpenArticle }: Props) {
           <>
             <ArticleSearchField />
             <ScopePills view={view} />
+            <SerialProgressCard style={styles.serialProgress} />
             <IndexStatus />
             <ListSummary view={view} />
             <ArticleList
@@ -73,3 +77,7 @@ export function LibraryListPane({ openArticleId, onOpenArticle }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  serialProgress: { marginHorizontal: SCREEN_GUTTER, marginBottom: CARD_GAP },
+});

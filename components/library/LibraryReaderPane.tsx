@@ -8,6 +8,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { SPACING } from '@/constants/layout';
 import { libraryStrings } from '@/constants/strings/library';
 import { useBottomBarInset } from '@/hooks/useBottomBarInset';
+import { useAppStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReaderFocus } from '@/lib/reader/ReaderTarget';
 
@@ -26,6 +27,8 @@ interface Props {
 
 export function LibraryReaderPane({ article, isBesideList, onClose }: Props) {
   const { colors } = useTheme();
+  // A preview that was opened in Incognito must close when that session ends.
+  const profileName = useAppStore('incognito', (state) => state.profileName);
   const margins = {
     marginTop: useSafeAreaInsets().top + SPACING.sm,
     marginBottom: useBottomBarInset(),
@@ -36,7 +39,7 @@ export function LibraryReaderPane({ article, isBesideList, onClose }: Props) {
     <FloatingBar style={[styles.pane, margins]}>
       {article ? (
         <Reader
-          key={article.key}
+          key={`${article.key}:${profileName}`}
           initialTarget={{ kind: 'saved', articleId: article.articleId, focus: article.focus }}
           isEmbedded
           onClose={onClose}
