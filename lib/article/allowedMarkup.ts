@@ -35,7 +35,18 @@ export const ALLOWED_ATTRIBUTES: IOptions['allowedAttributes'] = {
   annotation: ['encoding'],
   img: ['src', 'alt', 'width', 'height'],
   math: ['display', 'alttext'],
+  menclose: ['notation'],
+  mfrac: ['linethickness'],
   mi: ['mathvariant'],
+  mo: splitNames(
+    'fence form largeop lspace maxsize minsize movablelimits rspace separator stretchy'
+  ),
+  mover: ['accent'],
+  mspace: ['width'],
+  mstyle: ['displaystyle', 'scriptlevel'],
+  mtable: ['columnalign', 'displaystyle'],
+  mtd: ['columnspan', 'rowspan'],
+  munder: ['accentunder'],
   ol: ['start'],
   section: [{ name: 'role', values: ['doc-endnotes'] }],
   td: ['colspan', 'rowspan'],

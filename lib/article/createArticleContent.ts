@@ -20,6 +20,7 @@ import { estimateReadingMinutes } from './estimateReadingMinutes';
 import type { ExtractedArticle } from './extractionProtocol';
 import { parseArticleHtml } from './parseArticleHtml';
 import { sanitizeArticleHtml } from './sanitizeArticleHtml';
+import { typesetFormulas } from './typesetFormulas';
 
 /** Returns an absolute http(s) URL without credentials, or `null` when there is none to store. */
 function resolveStorableUrl(reference: string | null, baseUrl?: string): string | null {
@@ -67,8 +68,8 @@ export async function createArticleContent(
     throw new ConversionError('tooManyChapters');
   }
 
-  const contentHtml = sanitizeArticleHtml(extracted.contentHtml, url);
-  // Escaping and absolute URLs can make the sanitized HTML longer than its input.
+  const contentHtml = sanitizeArticleHtml(typesetFormulas(extracted.contentHtml), url);
+  // MathML, escaping and absolute URLs can make the sanitized HTML longer than its input.
   if (contentHtml.length > MAX_CONTENT_HTML_LENGTH) throw new ConversionError('contentTooLong');
   const { text, imageUrls } = parseArticleHtml(contentHtml);
   if (text.length < MIN_ARTICLE_TEXT_LENGTH) throw new ConversionError('notArticle');
