@@ -60,7 +60,8 @@ export function convertPrunedPage(document: Document): ConvertedPage | null {
   if (openingText.length < MIN_ARTICLE_TEXT_LENGTH) return null;
 
   const hero = findHeroFigure(page, sections[0], titleHeading, metadata.leadImageUrl);
-  const writer = new MarkupWriter(new FragmentLinks(fragmentTargets), new Endnotes(footnotes));
+  const fragmentLinks = new FragmentLinks(fragmentTargets, footnotes.links);
+  const writer = new MarkupWriter(fragmentLinks, new Endnotes(footnotes));
   const contentHtml = writer.writeArticle(hero ? [hero, ...blocks] : blocks);
   return { ...metadata, ...readLanguage(root.element, openingText), contentHtml };
 }

@@ -6,6 +6,17 @@ export function getText(node: Node | null | undefined): string {
   return collapseWhitespace(node?.textContent);
 }
 
+/** Shorter text between elements is a separator. */
+const MIN_WORD_TEXT_LENGTH = 4;
+
+/** Returns whether words stand directly before or after `element`. */
+export function hasAdjacentWords({ previousSibling, nextSibling }: Element): boolean {
+  return [previousSibling, nextSibling].some(
+    (node) =>
+      node?.nodeType === Node.TEXT_NODE && (node as Text).data.trim().length >= MIN_WORD_TEXT_LENGTH
+  );
+}
+
 /** Returns the class and id of `element`, which is where sites say what it is for. */
 export function getNames(element: Element): string {
   return `${element.getAttribute('class') ?? ''} ${element.getAttribute('id') ?? ''}`;

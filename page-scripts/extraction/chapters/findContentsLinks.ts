@@ -1,5 +1,11 @@
 import type { ChapterLink } from '@/lib/records/article';
-import { createPhraseSet, getNames, getText, normalizeWords } from '@/page-scripts/extraction/text';
+import {
+  createPhraseSet,
+  createWordSet,
+  getNames,
+  getText,
+  normalizeWords,
+} from '@/page-scripts/extraction/text';
 
 import { getPageKey, resolveSiteUrl } from './pageUrls';
 
@@ -7,6 +13,7 @@ const MIN_LINK_COUNT = 2;
 
 const LABELLED_ANCESTOR_COUNT = 2;
 
+const PAGE_TAGS = createWordSet('article body main');
 const CONTENTS_NAME =
   /(?:^|[^a-z])(?:toc|toctree|table.?of.?contents|chapters|chapter.?(?:list|index|select))(?![a-z])/i;
 const CONTENTS_LABELS = createPhraseSet(`
@@ -29,8 +36,9 @@ function isContentsLabel(text: string | null): boolean {
 function isLabelledAsContents(list: Element): boolean {
   let element: Element | null = list;
   for (let level = 0; level <= LABELLED_ANCESTOR_COUNT; level++) {
-    if (!element || element.matches('body, main, article')) return false;
-    if (CONTENTS_NAME.test(`${getNames(element)} ${element.getAttribute('role')}`)) return true;
+    if (!element || PAGE_TAGS.has(element.localName)) return false;
+    if (CONTENTS_NAME.test(getNames(element)) || element.getAttribute('role') === 'doc-toc')
+      return true;
     if (isContentsLabel(element.getAttribute('aria-label'))) return true;
     const heading = element.previousElementSibling;
     if (heading?.matches('h2, h3, h4, summary') && isContentsLabel(heading.textContent)) {
@@ -78,7 +86,7 @@ export function findContentsLinks(document: Document, sequenceUrls: URL[]): Chap
   const sequenceKeys = sequenceUrls.map(getPageKey);
   let longestEntries: Entry[] = [];
   let outerList: Element | undefined;
-  for (const list of document.querySelectorAll('nav, ol, ul, dl, select, [role=doc-toc], .toc')) {
+  for (const list of document.querySelectorAll('nav, ol, ul, dl, select, .toc')) {
     if (outerList?.contains(list)) continue;
     if (list.matches('ol, ul, dl')) outerList = list;
     const entries = readContentsList(list, sequenceKeys);

@@ -1,7 +1,7 @@
 import { attachCaptions } from '@/page-scripts/extraction/blocks/attachCaptions';
 import { listBlocks } from '@/page-scripts/extraction/blocks/listBlocks';
 import type { Endnotes } from '@/page-scripts/extraction/footnotes/Endnotes';
-import { createWordSet } from '@/page-scripts/extraction/text';
+import { createWordSet, hasAdjacentWords } from '@/page-scripts/extraction/text';
 import {
   HEADING_TAGS,
   listChildNodes,
@@ -116,11 +116,7 @@ export class MarkupWriter {
     const source = readImageSource(element);
     if (!source) return '';
     // Sliders and responsive layouts repeat pictures, but a symbol in a cell or a sentence counts each time.
-    if (
-      this.pictureUrls.has(source.src) &&
-      !element.closest('td') &&
-      !element.closest('p')?.textContent.trim()
-    ) {
+    if (this.pictureUrls.has(source.src) && !element.closest('td') && !hasAdjacentWords(element)) {
       return '';
     }
     this.pictureUrls.add(source.src);

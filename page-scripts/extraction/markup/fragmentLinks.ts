@@ -13,17 +13,12 @@ function decodeFragment(fragment: string): string {
 export function findFragmentTargets(document: Document): Map<Element, Element> {
   const targets = new Map<Element, Element>();
   const [pageUrl] = document.URL.split('#');
-  const namedAnchors = new Map(
-    Array.from(document.querySelectorAll('a[name]'), (anchor) => [
-      anchor.getAttribute('name'),
-      anchor,
-    ])
-  );
+  const anchors = document.getElementsByTagName('a');
   for (const link of document.querySelectorAll<HTMLAnchorElement>('a[href*="#"]')) {
     const [path, fragment] = (link.getAttribute('href') ?? '').split('#');
     if (!fragment || (path && !String(link.href).startsWith(`${pageUrl}#`))) continue;
     const id = decodeFragment(fragment);
-    const target = document.getElementById(id) ?? namedAnchors.get(id);
+    const target = document.getElementById(id) ?? anchors.namedItem(id);
     if (target) targets.set(link, target);
   }
   return targets;
@@ -45,8 +40,9 @@ export class FragmentLinks {
   private readonly hrefs = new Map<Element, string>();
   private readonly ids = new Map<Element, string>();
 
-  constructor(fragmentTargets: Map<Element, Element>) {
+  constructor(fragmentTargets: Map<Element, Element>, footnoteLinks: Set<Element>) {
     for (const [link, target] of fragmentTargets) {
+      if (footnoteLinks.has(link)) continue;
       const block = findStartBlock(target);
       const id =
         this.ids.get(block) ?? target.getAttribute('id') ?? target.getAttribute('name') ?? '';

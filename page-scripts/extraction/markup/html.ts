@@ -1,6 +1,7 @@
 export type HtmlAttributes = Record<string, string | null | undefined>;
 
 export function escapeText(text: string): string {
+  if (!/[&<>]/.test(text)) return text;
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 }
 

@@ -1,3 +1,4 @@
+import { MAX_URL_LENGTH } from '@/constants/limits';
 import { parseHttpUrl } from '@/lib/address/parseHttpUrl';
 import { collapseWhitespace, decodeEntities } from '@/page-scripts/extraction/text';
 
@@ -41,7 +42,7 @@ function readAttributes(element: Element): Attributes {
 /** Returns the narrowest candidate of at least TARGET_WIDTH_PX, or else the widest. */
 function selectSrcsetUrl(attributes: Attributes): string | undefined {
   const srcset = SRCSET_ATTRIBUTES.map((name) => attributes.get(name)).find(Boolean);
-  if (!srcset || srcset.startsWith('data:')) return undefined;
+  if (!srcset || srcset.startsWith('data:') || srcset.length > MAX_URL_LENGTH) return undefined;
   const candidates = [...srcset.matchAll(SRCSET_CANDIDATE)]
     .map(([, url, size = '1', unit]) => ({
       url,

@@ -3,7 +3,8 @@ import { escapeText, writeElement } from './html';
 const DISPLAY_SELECTOR = '[display=block], [display=true], [type*="mode=display"], .katex-display';
 const TEX_SCRIPT_SELECTOR = 'script[type^="math/tex"]';
 /** A single `$` is left alone, because it is usually a price. */
-const DELIMITED_TEX = /\\\(([^]{1,2000}?)\\\)|\\\[([^]{1,2000}?)\\\]|\$\$([^$]{1,2000})\$\$/g;
+const DELIMITED_TEX =
+  /\\\(((?:[^\\]|\\[^()]){1,2000})\\\)|\\\[((?:[^\\]|\\[^[\]]){1,2000})\\\]|\$\$([^$]{1,2000})\$\$/g;
 const TEX_SYNTAX = /[\\^_={]/;
 
 export function isFormulaElement(element: Element, tag: string): boolean {

@@ -50,7 +50,12 @@ function* readMarkedTexts(body: Element): Generator<string> {
   )) {
     if (element.closest(FOREIGN_SECTION_SELECTOR) || element.querySelector('h1')) continue;
     // The innermost marked element holds the name alone.
-    if ([...element.querySelectorAll(AUTHOR_SELECTOR)].some(getText)) continue;
+    if (
+      [...element.querySelectorAll(AUTHOR_SELECTOR)].some(
+        (inner) => listTextNodes(inner, inner, 1).length > 0
+      )
+    )
+      continue;
     yield* listTextNodes(element, element, AUTHOR_TEXT_COUNT).map(getText);
   }
 }

@@ -34,13 +34,17 @@ function listNames(value: unknown, entities: Entity[]): string[] {
 
 function readMetaTags(document: Document): Map<string, string> {
   const contents = new Map<string, string>();
-  for (const meta of document.querySelectorAll('meta')) {
+  for (const meta of document.getElementsByTagName('meta')) {
     const key = (
       meta.getAttribute('property') ||
       meta.name ||
       meta.getAttribute('itemprop')
     )?.toLowerCase();
-    if (key && !contents.get(key)) contents.set(key, meta.content);
+    if (!key) continue;
+    const content = contents.get(key);
+    if (!content) contents.set(key, meta.content);
+    // Journals repeat this tag for each author.
+    else if (key === 'citation_author') contents.set(key, `${content}, ${meta.content}`);
   }
   return contents;
 }
@@ -67,11 +71,8 @@ export function readDeclaredMetadata(document: Document): DeclaredMetadata {
     ),
     authors: listTexts(
       [...new Set(listNames(getProperty('author'), entities))].join(', '),
-      Array.from(
-        document.querySelectorAll<HTMLMetaElement>('meta[name=citation_author]'),
-        (meta) => meta.content
-      ).join(', '),
       ...getMeta(
+        'citation_author',
         'author',
         'dc.creator',
         'dcterms.creator',

@@ -6,6 +6,7 @@ import { isSiteLink } from './isSiteLink';
 const CONTAINER_TAGS = createWordSet('a article div header section ul');
 const MAX_SECTION_LINK_DENSITY = 0.7;
 const MIN_SITE_LINK_SHARE = 0.5;
+const SAMPLED_LINK_COUNT = 10;
 /** Shorter links are buttons and labels, wherever they lead. */
 const MIN_CITATION_LENGTH = 12;
 
@@ -23,7 +24,8 @@ function isLinkBlock(node: PageNode): boolean {
     node.tag === 'a'
       ? [node]
       : findNodes(node, ({ tag, textLength }) => tag === 'a' && textLength > 0);
-  if (links.filter(isSiteLink).length >= links.length * MIN_SITE_LINK_SHARE) return true;
+  const sample = links.slice(0, SAMPLED_LINK_COUNT);
+  if (sample.filter(isSiteLink).length >= sample.length * MIN_SITE_LINK_SHARE) return true;
   return (
     node.linkTextLength < links.length * MIN_CITATION_LENGTH &&
     !element.querySelector('h2, h3, h4, figure, pre')

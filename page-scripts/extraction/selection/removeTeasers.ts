@@ -1,6 +1,7 @@
 import { createWordSet } from '@/page-scripts/extraction/text';
 import {
   findNodes,
+  getNodeText,
   listChildNodes,
   removeSections,
   type PageNode,
@@ -9,6 +10,7 @@ import {
 import { isSiteLink } from './isSiteLink';
 
 const CARD_TAGS = createWordSet('a article div li section');
+const ELLIPSIS = /(?:…|\.\.\.)\]?$/;
 const MIN_TEASER_COUNT = 2;
 const MAX_TEASER_LENGTH = 600;
 const MIN_HEADLINE_LENGTH = 20;
@@ -24,11 +26,13 @@ function hasLinkedHeadline(node: PageNode): boolean {
 }
 
 function isTeaser(node: PageNode): boolean {
+  if (node.textLength > MAX_TEASER_LENGTH || !CARD_TAGS.has(node.tag)) return false;
+  if (node.hasBlocks) return hasLinkedHeadline(node);
+  // Within one line, only a truncated excerpt tells a teaser from a sentence with a link.
   return (
-    node.hasBlocks &&
-    node.textLength <= MAX_TEASER_LENGTH &&
-    CARD_TAGS.has(node.tag) &&
-    hasLinkedHeadline(node)
+    node.proseLength > 0 &&
+    listChildNodes(node).some(hasLinkedHeadline) &&
+    ELLIPSIS.test(getNodeText(node).trim())
   );
 }
 

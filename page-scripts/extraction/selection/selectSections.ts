@@ -10,7 +10,8 @@ import {
 /** Readability's time grows with the number of elements, so paragraphs are joined into passages. */
 const PASSAGES_PER_PAGE = 4;
 /** On a page with more prose, every passage is cut to the same share of its length. */
-const MAX_OUTLINE_LENGTH = 4000;
+const MAX_OUTLINE_LENGTH = 2000;
+const MAX_SIBLING_DISTANCE = 200;
 const MIN_LEAD_PROSE_LENGTH = 150;
 const MIN_LEAD_PROSE_SHARE = 0.6;
 const INDEX_ATTRIBUTE = 'data-section-index';
@@ -25,6 +26,16 @@ function collectPassages(node: PageNode, passageLength: number, passages: string
     }
   }
   return passages;
+}
+
+/** Returns the child of `ancestor` that holds `root`, and its nearest siblings that have prose. */
+function listNearbyChildren(ancestor: PageNode, root: PageNode): PageNode[] {
+  const children = listChildNodes(ancestor).filter((child) => child.proseLength > 0);
+  const index = children.findIndex((child) => child.element.contains(root.element));
+  return children.slice(
+    Math.max(0, index - MAX_SIBLING_DISTANCE),
+    index + MAX_SIBLING_DISTANCE + 1
+  );
 }
 
 /** Templates often set the introduction apart, between the headline and the body. */
@@ -54,7 +65,7 @@ export function selectSections(
   function appendOutline(node: PageNode, parent: Element): void {
     const appendContainer = () => parent.appendChild(outline.createElement('article'));
     if (node !== root && node.element.contains(root.element)) {
-      const children = listChildNodes(node).filter((child) => child.proseLength > 0);
+      const children = listNearbyChildren(node, root);
       const container = children.length > 1 ? appendContainer() : parent;
       children.forEach((child) => appendOutline(child, container));
       return;

@@ -14,7 +14,7 @@ export interface PageNode {
   hasBlocks: boolean;
   textLength: number;
   linkTextLength: number;
-  /** Length of the unlinked text in blocks that are long enough to be sentences. */
+  /** Length of the unlinked text in blocks that hold sentences. */
   proseLength: number;
   /** The number of images, formulas, code blocks and embeds. */
   mediaCount: number;
@@ -28,6 +28,14 @@ const BLOCK_TAGS = createWordSet(`
   table tbody td tfoot th thead tr ul
 `);
 const MIN_PROSE_LENGTH = 40;
+
+const SHORT_SENTENCE_ENDINGS = new Set('"”»。？！」』');
+
+/** A line of dialogue, or a sentence in Chinese or Japanese, is prose at any length. */
+function isShortSentence(tag: string, children: PageChild[]): boolean {
+  const text = tag === 'p' && children.length === 1 && children[0];
+  return typeof text === 'string' && SHORT_SENTENCE_ENDINGS.has(text.trimEnd().slice(-1));
+}
 
 /** Creates a node whose totals are computed from those of `children`. */
 export function createNode(
@@ -64,7 +72,7 @@ export function createNode(
     proseLength = 0;
   } else if (tag === 'figcaption' || HEADING_TAGS.has(tag)) {
     proseLength = 0;
-  } else if (isBlock && inlineLength >= MIN_PROSE_LENGTH) {
+  } else if (isBlock && (inlineLength >= MIN_PROSE_LENGTH || isShortSentence(tag, children))) {
     proseLength += inlineLength;
   }
   return {

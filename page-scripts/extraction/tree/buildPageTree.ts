@@ -1,6 +1,6 @@
 import { isLineNumberTable } from '@/page-scripts/extraction/markup/code';
 import { isFormulaElement } from '@/page-scripts/extraction/markup/math';
-import { createWordSet } from '@/page-scripts/extraction/text';
+import { createWordSet, hasAdjacentWords } from '@/page-scripts/extraction/text';
 
 import { classifyElement } from './classifyElement';
 import { createClassClassifier, type ElementKind } from './classifyNames';
@@ -28,16 +28,17 @@ const TEXT_TAGS = createWordSet('blockquote code figcaption h1 h2 h3 h4 h5 h6');
 const MIN_ARTICLE_PARAGRAPH_COUNT = 4;
 
 function mayHoldArticle(element: Element): boolean {
-  return element.querySelectorAll('p, br').length >= MIN_ARTICLE_PARAGRAPH_COUNT;
+  return ['p', 'br'].some(
+    (tag) => element.getElementsByTagName(tag)[MIN_ARTICLE_PARAGRAPH_COUNT - 1]
+  );
+}
+
+function isDataCell(element: Element): boolean {
+  return element.matches('td, th') && !element.querySelector('br, div, p, table, ul');
 }
 
 function isInSentence(element: Element): boolean {
-  const hasText = (node: Node | null) =>
-    node?.nodeType === Node.TEXT_NODE && (node as Text).data.trim().length > 3;
-  return (
-    element.matches('a, span, em, i, b, strong, cite') &&
-    (hasText(element.previousSibling) || hasText(element.nextSibling))
-  );
+  return element.matches('a, span, em, i, b, strong, cite') && hasAdjacentWords(element);
 }
 
 /** A control holds content when it zooms a picture, titles an accordion or labels a checklist item. */
@@ -72,6 +73,7 @@ export function buildPageTree(
   const classifyClass = createClassClassifier();
 
   function buildChildren(parent: Element, isInText: boolean): PageChild[] {
+    if (!parent.firstElementChild) return [parent.textContent];
     const children: PageChild[] = [];
     for (let child = parent.firstChild; child; child = child.nextSibling) {
       const { nodeType } = child;
@@ -103,6 +105,7 @@ export function buildPageTree(
       !(
         isInText ||
         HEADING_TAGS.has(pageTag) ||
+        isDataCell(element) ||
         isInSentence(element) ||
         element.contains(titleHeading)
       );

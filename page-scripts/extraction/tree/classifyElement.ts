@@ -62,7 +62,10 @@ export function classifyElement(
 ): ElementKind {
   if (classKind === 'formula') return classKind;
   if (classKind === 'hidden') return isCollapsedPanel(element) ? 'content' : 'hidden';
-  if (element.matches('[hidden], [style], [aria-hidden], [role], [itemprop]')) {
+  if (
+    element.hasAttributes() &&
+    element.matches('[hidden], [style], [aria-hidden], [role], [itemprop]')
+  ) {
     if (hasHidingAttribute(element) && !isCollapsedPanel(element)) return 'hidden';
     if (classKind === 'discussion') return classKind;
     if (BOILERPLATE_ROLES.has(element.getAttribute('role') ?? '')) return 'boilerplate';
