@@ -7,6 +7,9 @@ import { ConversionError } from '@/lib/article/ConversionError';
 
 function exceedsDepth(element: Element, remainingDepth: number): boolean {
   if (remainingDepth === 0) return true;
+  // A subtree with fewer than `remainingDepth` descendants cannot reach the limit.
+  if (element.childElementCount === 0 || !element.getElementsByTagName('*')[remainingDepth - 1])
+    return false;
   for (let child = element.firstElementChild; child; child = child.nextElementSibling) {
     if (exceedsDepth(child, remainingDepth - 1)) return true;
   }

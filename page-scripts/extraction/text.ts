@@ -1,5 +1,5 @@
 export function collapseWhitespace(text: string | null | undefined): string {
-  return text ? text.replace(/\s+/g, ' ').trim() : '';
+  return text ? text.replace(/\s{2,}|[^\S ]/g, ' ').trim() : '';
 }
 
 export function getText(node: Node | null | undefined): string {
@@ -59,6 +59,7 @@ const MAX_CODE_POINT = 0x10ffff;
 
 /** Decodes common character references without the HTML parser, which Trusted Types can forbid. */
 export function decodeEntities(text: string): string {
+  if (!text.includes('&')) return text;
   return text.replace(/&(?:#(\d+|x[\da-f]+)|([a-z]+));/gi, (reference, number, name) => {
     if (name) return NAMED_ENTITIES.get(name) ?? reference;
     const codePoint = Number(`0${number}`);

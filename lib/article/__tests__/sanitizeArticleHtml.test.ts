@@ -56,7 +56,7 @@ const htmlArbitrary = fc
   )
   .map((parts) => parts.join(''));
 
-function sanitize(html: string): string {
+function sanitizeHtml(html: string): string {
   return sanitizeArticleHtml(html, BASE_URL);
 }
 
@@ -64,7 +64,7 @@ function assertForEveryElement(
   assertElement: (element: { name: string; attribs: Record<string, string> }) => void
 ): void {
   const property = fc.property(htmlArbitrary, (html) => {
-    DomUtils.findAll(() => true, parseDocument(sanitize(html)).children).forEach(assertElement);
+    DomUtils.findAll(() => true, parseDocument(sanitizeHtml(html)).children).forEach(assertElement);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 }
@@ -89,16 +89,16 @@ describe('for any input', () => {
 
   it('returns sanitized HTML unchanged', () => {
     const property = fc.property(htmlArbitrary, (html) => {
-      const sanitizedHtml = sanitize(html);
+      const sanitizedHtml = sanitizeHtml(html);
 
-      expect(sanitize(sanitizedHtml)).toBe(sanitizedHtml);
+      expect(sanitizeHtml(sanitizedHtml)).toBe(sanitizedHtml);
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 
 it('resolves links and images against the base URL', () => {
-  expect(sanitize('<a href="../chart"><img src="a.png"></a>')).toBe(
+  expect(sanitizeHtml('<a href="../chart"><img src="a.png"></a>')).toBe(
     '<a href="https://example.org/chart"><img src="https://example.org/stories/a.png" /></a>'
   );
 });
@@ -106,27 +106,27 @@ it('resolves links and images against the base URL', () => {
 it('keeps a raster data URI as an image', () => {
   const html = '<img src="data:image/png;base64,AAAA" />';
 
-  expect(sanitize(html)).toBe(html);
+  expect(sanitizeHtml(html)).toBe(html);
 });
 
 it('removes an image without a usable source', () => {
-  expect(sanitize('<p>a<img src="javascript:run()" alt="b">c</p>')).toBe('<p>ac</p>');
+  expect(sanitizeHtml('<p>a<img src="javascript:run()" alt="b">c</p>')).toBe('<p>ac</p>');
 });
 
 it('keeps the text of a link whose URL is past the length limit', () => {
-  expect(sanitize(`<a href="/${'a'.repeat(MAX_URL_LENGTH)}">chart</a>`)).toBe('<a>chart</a>');
+  expect(sanitizeHtml(`<a href="/${'a'.repeat(MAX_URL_LENGTH)}">chart</a>`)).toBe('<a>chart</a>');
 });
 
 it('keeps only the language class of code', () => {
-  expect(sanitize('<code class="hljs language-c++">a</code>')).toBe(
+  expect(sanitizeHtml('<code class="hljs language-c++">a</code>')).toBe(
     '<code class="language-c++">a</code>'
   );
 });
 
 it('accepts nesting at the depth limit', () => {
-  expect(sanitize(`${'<b>'.repeat(MAX_PAGE_DEPTH)}tide`)).toContain('tide');
+  expect(sanitizeHtml(`${'<b>'.repeat(MAX_PAGE_DEPTH)}tide`)).toContain('tide');
 });
 
 it('refuses nesting past the depth limit', () => {
-  expect(() => sanitize('<b>'.repeat(1_000_000))).toThrow('tooDeep');
+  expect(() => sanitizeHtml('<b>'.repeat(1_000_000))).toThrow('tooDeep');
 });

@@ -68,7 +68,7 @@ function collectEvidence(document: Document): Evidence[][] {
     if (others.length < 3) evidenceByLink.set(evidence.link, [...others, evidence]);
   };
 
-  document.querySelectorAll('a[href]').forEach((link) => addEvidence(readLabelEvidence(link)));
+  for (const link of document.links) addEvidence(readLabelEvidence(link));
   const namedLinks = new Set<Element | null>();
   document
     .querySelectorAll('[rel~=next], [rel*=prev], [class*=next], [class*=prev]')

@@ -65,7 +65,7 @@ function readEntries(items: Iterable<Element>): Map<string, Entry> {
 }
 
 function readContentsList(list: Element, sequenceKeys: string[]): Entry[] {
-  const items = list.querySelectorAll(list.localName === 'select' ? 'option' : 'a');
+  const items = list.getElementsByTagName(list.localName === 'select' ? 'option' : 'a');
   if (items.length < MIN_LINK_COUNT) return [];
   const isLabelled = isLabelledAsContents(list);
   // The first and last entries are often a preface and an index.

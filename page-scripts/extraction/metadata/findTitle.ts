@@ -68,7 +68,7 @@ export function findTitle(
     ...declaredTitles.map((title) => removeSiteName(title, isSiteName, false)),
     removeSiteName(collapseWhitespace(document.title), isSiteName, true),
   ];
-  const titleWords = titles.map(collectWords);
+  const titleWords = [...new Set(titles)].map(collectWords);
 
   for (const { selector, minSimilarity } of HEADING_RULES) {
     const [best] = [...document.querySelectorAll(selector)]

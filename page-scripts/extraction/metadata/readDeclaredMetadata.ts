@@ -56,7 +56,7 @@ function listTexts(...values: unknown[]): string[] {
 }
 
 export function readDeclaredMetadata(document: Document): DeclaredMetadata {
-  const scripts = [...document.querySelectorAll('script[type="application/ld+json"]')];
+  const scripts = [...document.scripts].filter(({ type }) => type === 'application/ld+json');
   const entities = scripts.flatMap((script) => listEntities(parseJson(script.textContent)));
   const articles = entities.filter((entity) => ARTICLE_TYPE.test(String(entity['@type'])));
   const getProperty = (name: string) => articles.find((article) => article[name])?.[name];

@@ -94,7 +94,8 @@ export function listChildNodes(node: PageNode): PageNode[] {
 }
 
 export function getNodeText(node: PageChild): string {
-  return typeof node === 'string' ? node : node.children.map(getNodeText).join('');
+  if (typeof node === 'string') return node;
+  return node.children.reduce<string>((text, child) => text + getNodeText(child), '');
 }
 
 /** Returns the outermost descendants of `node` that satisfy `isMatch`, in document order. */
@@ -117,13 +118,15 @@ export function removeSections(
   shouldRemove: (node: PageNode) => boolean
 ): PageNode {
   if (!node.hasBlocks || node.tag === 'pre') return node;
-  const children: PageChild[] = [];
-  let hasChanged = false;
-  node.children.forEach((child) => {
-    if (typeof child === 'string') return children.push(child);
-    const keptChild = shouldRemove(child) ? null : removeSections(child, shouldRemove);
-    if (keptChild) children.push(keptChild);
-    hasChanged ||= keptChild !== child;
-  });
-  return hasChanged ? createNode(node.element, node.tag, children, node.isBoilerplate) : node;
+  // The children are copied only from the first change on, as most subtrees have none.
+  let keptChildren: PageChild[] | undefined;
+  for (let index = 0; index < node.children.length; index++) {
+    const child = node.children[index];
+    let keptChild: PageChild | null = child;
+    if (typeof child !== 'string')
+      keptChild = shouldRemove(child) ? null : removeSections(child, shouldRemove);
+    if (keptChild !== child) keptChildren ??= node.children.slice(0, index);
+    if (keptChild !== null) keptChildren?.push(keptChild);
+  }
+  return keptChildren ? createNode(node.element, node.tag, keptChildren, node.isBoilerplate) : node;
 }

@@ -24,13 +24,20 @@ const STANDARD_TAGS = new Map(
 );
 /** Inside these, a name such as `author` or `comment` describes a part of the article's own text. */
 const TEXT_TAGS = createWordSet('blockquote code figcaption h1 h2 h3 h4 h5 h6');
-/** Boilerplate with fewer paragraphs cannot be a misnamed article, so it is not even read. */
 const MIN_ARTICLE_PARAGRAPH_COUNT = 4;
+const MIN_ARTICLE_PARAGRAPH_SHARE = 0.15;
+const MIN_ARTICLE_BREAK_COUNT = 8;
 
+/** Boilerplate with few paragraphs cannot be a misnamed article, so it is not even read. */
 function mayHoldArticle(element: Element): boolean {
-  return ['p', 'br'].some(
-    (tag) => element.getElementsByTagName(tag)[MIN_ARTICLE_PARAGRAPH_COUNT - 1]
+  const pageParagraphCount = element.ownerDocument.getElementsByTagName('p').length;
+  const minCount = Math.max(
+    MIN_ARTICLE_PARAGRAPH_COUNT,
+    Math.ceil(pageParagraphCount * MIN_ARTICLE_PARAGRAPH_SHARE)
   );
+  const hasElements = (tag: string, count: number) =>
+    element.getElementsByTagName(tag).item(count - 1) !== null;
+  return hasElements('p', minCount) || hasElements('br', MIN_ARTICLE_BREAK_COUNT);
 }
 
 function isDataCell(element: Element): boolean {

@@ -35,13 +35,10 @@ const WORD_RANKS = new Map(
 );
 
 /** Splits `post-body`, `post_body` and `postBody` alike. */
-export function splitNameWords(name: string): string[] {
-  return (
-    name
-      .replace(/([a-z])([A-Z])/g, '$1 $2')
-      .toLowerCase()
-      .match(/[a-z]+/g) ?? []
-  );
+function splitNameWords(name: string): string[] {
+  const spacedName =
+    name === name.toLowerCase() ? name : name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+  return spacedName.match(/[a-z]{2,}/g) ?? [];
 }
 
 function rankWords(words: string[]): number {
@@ -58,7 +55,7 @@ function rankClass(name: string): number {
   return rankWords(DESCRIPTIVE_PREFIXES.has(words[0]) ? [] : words);
 }
 
-function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
+function memoizeFunction<Value>(compute: (key: string) => Value): (key: string) => Value {
   const values = new Map<string, Value>();
   return (key) => {
     let value = values.get(key);
@@ -69,8 +66,8 @@ function memoize<Value>(compute: (key: string) => Value): (key: string) => Value
 
 /** Returns a function that classifies a class attribute. It is memoized, as pages repeat few. */
 export function createClassClassifier(): (className: string) => ElementKind {
-  const getRank = memoize(rankClass);
-  return memoize((className) => {
+  const getRank = memoizeFunction(rankClass);
+  return memoizeFunction((className) => {
     let rank = KIND_WORDS.length;
     for (const name of className.split(' ')) {
       if (FORMULA_CLASSES.has(name)) return 'formula';
