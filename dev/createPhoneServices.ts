@@ -1,3 +1,4 @@
+import { createFakeCastService } from '@/dev/fakes/createFakeCastService';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
 import { createFakeSyncDirectory } from '@/dev/fakes/createFakeSyncDirectory';
 import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
@@ -9,6 +10,7 @@ import type { Services } from '@/services/Services';
 export function createPhoneServices(): Services {
   return {
     ...createNativeServices(),
+    castService: createFakeCastService(),
     summarizer: createFakeSummarizer(),
     syncStore: createBatchSyncStore('cloud', createFakeSyncDirectory(), expoCrypto),
   };

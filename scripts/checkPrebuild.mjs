@@ -1,4 +1,4 @@
-// Generates both native projects in a temporary directory and asserts their privacy settings.
+// Generates both native projects in a temporary directory and asserts their configuration.
 import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
 import assert from 'node:assert/strict';
@@ -10,6 +10,10 @@ import { join, resolve } from 'node:path';
 const { AndroidConfig, XML } = configPlugins;
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
+const LOCAL_MODULES = {
+  apple: ['air-play', 'cloud-files', 'website-data'],
+  android: ['website-data'],
+};
 const BLOCKED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
@@ -33,6 +37,12 @@ function generateProjects() {
 
 function readAndroidXml(path) {
   return XML.readXMLAsync({ path: join(projectDirectory, 'android/app/src/main', path) });
+}
+
+function readIosPlist(fileName) {
+  return plist.default.parse(
+    readFileSync(join(projectDirectory, 'ios/Pagewren', fileName), 'utf8')
+  );
 }
 
 async function checkManifest() {
@@ -64,11 +74,36 @@ async function checkBackupRules() {
   assert.deepEqual(listIncludes(rules['device-transfer'][0]), ['file:sync/', 'file:library/']);
 }
 
+async function checkPlayback() {
+  const document = await readAndroidXml('AndroidManifest.xml');
+  const { getMainActivityOrThrow, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  assert.equal(getMainActivityOrThrow(document).$['android:supportsPictureInPicture'], 'true');
+
+  const service = getMainApplicationOrThrow(document).service.find(({ $ }) =>
+    $['android:name'].endsWith('.VideoPlaybackService')
+  );
+  assert.equal(service.$['android:foregroundServiceType'], 'mediaPlayback');
+  assert.equal(service.$['android:exported'], 'false');
+
+  const permissions = AndroidConfig.Permissions.getPermissions(document);
+  for (const name of ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'])
+    assert(permissions.includes(`android.permission.${name}`), `The manifest lacks ${name}`);
+
+  // On iOS this one mode enables both background audio and Picture in Picture.
+  assert.deepEqual(readIosPlist('Info.plist').UIBackgroundModes, ['audio']);
+}
+
+function checkEntitlements() {
+  const entitlements = readIosPlist('Pagewren.entitlements');
+  assert.deepEqual(entitlements['com.apple.developer.icloud-services'], ['CloudDocuments']);
+  for (const name of ['icloud-container-identifiers', 'ubiquity-container-identifiers'])
+    assert.deepEqual(entitlements[`com.apple.developer.${name}`], ['iCloud.app.pagewren']);
+}
+
 function checkInfoPlist() {
-  const path = join(projectDirectory, 'ios/Pagewren/Info.plist');
-  const infoPlist = plist.default.parse(readFileSync(path, 'utf8'));
-  assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoadsInWebContent, true);
-  assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoadsForMedia, true);
+  const infoPlist = readIosPlist('Info.plist');
+  // iOS ignores NSAllowsArbitraryLoads when any narrower NSAllows key is present.
+  assert.deepEqual({ ...infoPlist.NSAppTransportSecurity }, { NSAllowsArbitraryLoads: true });
   assert.equal(infoPlist.UIUserInterfaceStyle, 'Automatic');
   assert.notEqual(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
   assert.deepEqual(
@@ -84,10 +119,11 @@ function checkInfoPlist() {
 }
 
 function checkAutolinking() {
-  for (const platform of ['apple', 'android']) {
+  for (const [platform, moduleNames] of Object.entries(LOCAL_MODULES)) {
     const output = execSync(`npx expo-modules-autolinking resolve --platform ${platform} --json`);
     const packageNames = JSON.parse(output).modules.map(({ packageName }) => packageName);
-    assert(packageNames.includes('website-data'), `website-data is not linked on ${platform}`);
+    for (const name of moduleNames)
+      assert(packageNames.includes(name), `${name} is not linked on ${platform}`);
   }
 }
 
@@ -95,9 +131,11 @@ try {
   generateProjects();
   await checkManifest();
   await checkBackupRules();
+  await checkPlayback();
   checkInfoPlist();
+  checkEntitlements();
   checkAutolinking();
-  console.log('The manifest, backup rules, Info.plist and linked modules are as expected');
+  console.log('Both native projects are configured as expected');
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }

@@ -1,7 +1,9 @@
 import type { ComponentType, Ref } from 'react';
+import type { ReactVideoProps, VideoRef as LibraryVideoRef } from 'react-native-video';
 import type { WebView, WebViewProps } from 'react-native-webview';
 
 import type { AppWindow } from '@/lib/services/AppWindow';
+import type { CastService } from '@/lib/services/CastService';
 import type { CoreServices } from '@/lib/services/CoreServices';
 
 export type WebViewRef = Pick<
@@ -9,8 +11,20 @@ export type WebViewRef = Pick<
   'goBack' | 'goForward' | 'reload' | 'stopLoading' | 'injectJavaScript' | 'postMessage'
 >;
 
+export type VideoRef = Pick<
+  LibraryVideoRef,
+  | 'seek'
+  | 'pause'
+  | 'resume'
+  | 'enterPictureInPicture'
+  | 'exitPictureInPicture'
+  | 'restoreUserInterfaceForPictureInPictureStopCompleted'
+>;
+
 /** Everything platform-specific that an entry point hands to the app. */
 export interface Services extends CoreServices {
   appWindow: AppWindow;
+  castService: CastService;
+  Video: ComponentType<ReactVideoProps & { ref?: Ref<VideoRef> }>;
   WebView: ComponentType<WebViewProps & { ref?: Ref<WebViewRef> }>;
 }

@@ -17,6 +17,8 @@ export interface NavigationEvent {
   canGoForward: boolean;
 }
 
+export type MessageListener = (message: unknown, senderUrl: string) => void;
+
 export interface PageState {
   /** The web view's `source` prop. It changes only when the app requests a load. */
   source: { uri: string; method?: 'GET' };
@@ -26,6 +28,8 @@ export interface PageState {
   url: string;
   /** The address of the document in the web view; `null` until a navigation has committed. */
   documentUrl: string | null;
+  /** Increases with each new document, which tells a reload from a change of URL. */
+  documentCount: number;
   title: string;
   status: 'loading' | 'loaded' | 'failed';
   progress: number;
@@ -42,6 +46,9 @@ export interface PageState {
   resetPage(): void;
   /** Extracts and sanitizes the page's article. Rejects with a ConversionError. */
   convertPage(): Promise<ArticleContent>;
+  injectScript(script: string): void;
+  /** `listener` receives unvalidated messages from any frame. Returns the function that removes it. */
+  addMessageListener(listener: MessageListener): () => void;
 
   attachWebView(webView: WebViewHandle | null): void;
   /** A navigation has started. It may never replace the document. */

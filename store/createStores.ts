@@ -21,6 +21,7 @@ import { createSerialStore } from './serial/serialStore';
 import type { StoreContext } from './StoreContext';
 import { createSyncControlStore } from './sync/syncControlStore';
 import { createToastStore } from './toastStore';
+import { createPlaybackPositionsStore } from './video/playbackPositionsStore';
 import { createVisitsStore } from './visitsStore';
 
 export function createStores(services: CoreServices) {
@@ -36,6 +37,7 @@ export function createStores(services: CoreServices) {
   const images = createImagesStore(context);
   const library = createLibraryStore(context, images);
   const navigation = createNavigationStore();
+  const playbackPositions = createPlaybackPositionsStore(context);
   const readingPositions = createReadingPositionsStore(context);
   const searchIndex = createSearchIndexStore(context);
 
@@ -53,11 +55,12 @@ export function createStores(services: CoreServices) {
     library,
     navigation,
     notebook: createNotebookStore(context),
+    playbackPositions,
     readingPositions,
     searchIndex,
     serial: createSerialStore(context, library),
     sync: createSyncControlStore({ ...context, images, library }),
-    visits: createVisitsStore(context),
+    visits: createVisitsStore(context, playbackPositions),
   };
 }
 

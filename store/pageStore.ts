@@ -14,6 +14,7 @@ import { livePageEventSchema } from '@/lib/webView/livePageProtocol';
 import {
   isErrorOverDocument,
   isShowingDocument,
+  type MessageListener,
   type NavigationEvent,
   type PageState,
   type WebViewHandle,
@@ -40,6 +41,7 @@ function isSamePage(leftUrl: string, rightUrl: string | null): boolean {
 /** Creates the state of one live page: the Browser's, a Raw view's or a preview's. */
 export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
   const extractionRequests = new Set<ExtractionRequest>();
+  const messageListeners = new Set<MessageListener>();
   let webView: WebViewHandle | null = null;
   /** The target of the navigation that iOS has started but not committed. */
   let provisionalUrl: string | null = null;
@@ -78,6 +80,7 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
       ...EMPTY_WEB_VIEW_STATE,
       source: { uri: initialUrl },
       webViewKey: 0,
+      documentCount: 0,
       url: initialUrl,
       status: 'loading',
       progress: 0,
@@ -124,6 +127,13 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
         webView?.injectJavaScript(request.script);
         const article = await request.result.finally(() => extractionRequests.delete(request));
         return createArticleContent(article, url, crypto);
+      },
+
+      injectScript: (script) => webView?.injectJavaScript(script),
+
+      addMessageListener(listener) {
+        messageListeners.add(listener);
+        return () => void messageListeners.delete(listener);
       },
 
       attachWebView(handle) {
@@ -179,11 +189,13 @@ export function createPageStore(initialUrl: string, crypto: CryptoProvider) {
       handleMessage({ data, url: senderUrl }) {
         const message = parseJson(data);
         const event = v.is(livePageEventSchema, message) ? message : null;
-        if (event?.type === 'documentStart') return commitProvisionalUrl(senderUrl);
+        if (event?.type === 'documentStart') commitProvisionalUrl(senderUrl);
+        if (!event) for (const listener of messageListeners) listener(message, senderUrl);
 
         // Any frame can post a message. Android reports only the sender's origin.
         if (!isSameOrigin(senderUrl, get().documentUrl)) return;
-        if (event) set({ title: normalizeTitle(event.title) });
+        if (event?.type === 'documentStart') set({ documentCount: get().documentCount + 1 });
+        else if (event) set({ title: normalizeTitle(event.title) });
         else for (const request of extractionRequests) request.handleMessage(message);
       },
     };

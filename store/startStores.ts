@@ -7,6 +7,7 @@ export async function loadStartupData(stores: Stores): Promise<void> {
     stores.preferences.getState().loadPreferences(),
     stores.favorites.getState().loadFavorites(),
     stores.visits.getState().loadVisits(),
+    stores.playbackPositions.getState().loadPositions(),
   ]);
 }
 

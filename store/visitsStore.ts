@@ -13,6 +13,7 @@ import { normalizeTitle } from '@/lib/text/normalizeTitle';
 
 import { createPersistedValue } from './persistedValue';
 import type { StoreContext } from './StoreContext';
+import { listPagePositions, type PlaybackPositionsStore } from './video/playbackPositionsStore';
 
 interface VisitsState {
   /** Newest first. */
@@ -23,8 +24,9 @@ interface VisitsState {
    * which stays in Watch History once it is there.
    */
   recordVisit(page: Site & { isWatch?: boolean }): Promise<void>;
-  /** Offers Undo. */
+  /** Also deletes the playback positions of a watched page. Offers Undo. */
   deleteVisit(visit: Visit): Promise<void>;
+  /** Also clears the playback positions. */
   clearVisits(): Promise<boolean>;
 }
 
@@ -44,8 +46,12 @@ function restoreVisit(visits: Visit[], visit: Visit): Visit[] {
   return pruneVisits([...laterVisits, visit, ...earlierVisits]);
 }
 
-export function createVisitsStore(context: StoreContext) {
+export function createVisitsStore(
+  context: StoreContext,
+  playbackPositions: PlaybackPositionsStore
+) {
   const { crypto, preferences, toast } = context;
+  const { deletePositions, restorePositions, clearPositions } = playbackPositions.getState();
 
   return createStore<VisitsState>((set) => {
     const { loadValue, updateValue } = createPersistedValue<Visit[]>(context, {
@@ -75,16 +81,25 @@ export function createVisitsStore(context: StoreContext) {
       },
 
       async deleteVisit(visit) {
+        const positions = visit.isWatch
+          ? listPagePositions(playbackPositions.getState().positions, visit.url)
+          : [];
+        // Positions go first: without its row, a position could not be seen or deleted.
+        if (!(await deletePositions(positions.map(({ videoKey }) => videoKey)))) return;
         const isDeleted = await updateValue((visits) => visits.filter(({ id }) => id !== visit.id));
-        if (!isDeleted) return;
-        const undoDeletion = () => updateValue((visits) => restoreVisit(visits, visit));
+        if (!isDeleted) return void (await restorePositions(positions));
+        const undoDeletion = () =>
+          Promise.all([
+            updateValue((visits) => restoreVisit(visits, visit)),
+            restorePositions(positions),
+          ]);
         toast.getState().showToast({
           message: savedSitesStrings.visitDeleted,
           action: { label: commonStrings.undo, onPress: undoDeletion },
         });
       },
 
-      clearVisits: () => updateValue(() => []),
+      clearVisits: async () => (await clearPositions()) && updateValue(() => []),
     };
   });
 }

@@ -5,6 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { PlayNativelyChip } from '@/components/video/PlayNativelyChip';
+import { ResumePrompt } from '@/components/video/ResumePrompt';
+import { usePageVideoStore } from '@/components/video/usePageVideoStore';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { usePageStore } from '@/hooks/usePageStore';
 import { useStores } from '@/hooks/useStores';
@@ -19,6 +22,7 @@ import { LivePage } from './LivePage';
 export function BrowserScreen({ request }: { request: { url: string } }) {
   const { preferences, visits } = useStores();
   const pageStore = usePageStore(request.url);
+  const videoStore = usePageVideoStore(pageStore);
   const initialRequest = useRef(request);
   const canGoBack = useStore(pageStore, hasPreviousPage);
   const [controls, setControls] = useState<'toolbar' | 'editor' | 'hidden'>('toolbar');
@@ -47,10 +51,12 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
         <View style={styles.fill}>
           <View style={styles.fill} aria-hidden={controls === 'editor'} collapsable={false}>
             <LivePage pageStore={pageStore} />
+            {controls === 'toolbar' && <PlayNativelyChip videoStore={videoStore} />}
           </View>
           {controls === 'toolbar' && (
             <BrowserToolbar
               pageStore={pageStore}
+              videoStore={videoStore}
               onEditAddress={() => setControls('editor')}
               onHide={() => setControls('hidden')}
             />
@@ -59,6 +65,7 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
         </View>
       </KeyboardAvoidingView>
       {controls === 'hidden' && <HiddenControls onShow={showToolbar} />}
+      <ResumePrompt pageStore={pageStore} videoStore={videoStore} />
     </SafeAreaView>
   );
 }

@@ -9,6 +9,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { useLayout } from '@/hooks/useLayout';
 import { hasPreviousPage } from '@/store/PageState';
 import type { PageStore } from '@/store/pageStore';
+import type { PageVideoStore } from '@/store/video/pageVideoStore';
 
 import { AddressBar } from './AddressBar';
 import { ConvertButton } from './ConvertButton';
@@ -17,12 +18,13 @@ import { ToolbarFrame } from './ToolbarFrame';
 
 interface Props {
   pageStore: PageStore;
+  videoStore: PageVideoStore;
   onEditAddress(): void;
   onHide(): void;
 }
 
 /** Two rows on a phone, and one in a wide window. */
-export function BrowserToolbar({ pageStore, onEditAddress, onHide }: Props) {
+export function BrowserToolbar({ pageStore, videoStore, onEditAddress, onHide }: Props) {
   const isSingleRow = useLayout().hasSidebar;
   const canGoBack = useStore(pageStore, hasPreviousPage);
   const canGoForward = useStore(pageStore, (state) => state.canGoForward);
@@ -58,7 +60,7 @@ export function BrowserToolbar({ pageStore, onEditAddress, onHide }: Props) {
           </View>
         )}
         <ConvertButton pageStore={pageStore} />
-        <FavoriteButton pageStore={pageStore} style={styles.iconButton} />
+        <FavoriteButton pageStore={pageStore} videoStore={videoStore} style={styles.iconButton} />
         <IconButton
           icon="expand-outline"
           label={browserStrings.hideControls}

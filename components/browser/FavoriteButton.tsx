@@ -9,13 +9,15 @@ import { useTheme } from '@/hooks/useTheme';
 import { findFavorite } from '@/store/favoritesStore';
 import { isShowingDocument } from '@/store/PageState';
 import type { PageStore } from '@/store/pageStore';
+import type { PageVideoStore } from '@/store/video/pageVideoStore';
 
 interface Props {
   pageStore: PageStore;
+  videoStore: PageVideoStore;
   style?: StyleProp<ViewStyle>;
 }
 
-export function FavoriteButton({ pageStore, style }: Props) {
+export function FavoriteButton({ pageStore, videoStore, style }: Props) {
   const { colors } = useTheme();
   const { toast } = useStores();
   const { favorites, addFavorite, removeFavorite } = useAppStore('favorites', (state) => state);
@@ -25,7 +27,8 @@ export function FavoriteButton({ pageStore, style }: Props) {
 
   async function toggleFavorite() {
     if (favorite) return removeFavorite(favorite);
-    if (await addFavorite({ url, title: pageStore.getState().title, kind: 'site' }))
+    const kind = videoStore.getState().hasVideo ? 'watch' : 'site';
+    if (await addFavorite({ url, title: pageStore.getState().title, kind }))
       toast.getState().showToast({ message: browserStrings.favoriteAdded, tone: 'success' });
   }
 

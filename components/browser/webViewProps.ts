@@ -20,7 +20,8 @@ export function createCapabilityProps(isBackground: boolean): WebViewProps {
   const script = createScriptCall(livePageScript, { isBackground } satisfies LivePageScriptOptions);
   return {
     injectedJavaScriptBeforeContentLoaded: script,
-    injectedJavaScriptBeforeContentLoadedForMainFrameOnly: !isBackground,
+    // Only iOS can inject into subframes.
+    injectedJavaScriptBeforeContentLoadedForMainFrameOnly: false,
     injectedJavaScript: script,
     // The library hands URLs outside this list to other apps without asking.
     originWhitelist: ['*'],

@@ -2,18 +2,16 @@ import { SiteTile } from '@/components/ui/SiteTile';
 import { getDisplayHostname } from '@/lib/address/getDisplayHostname';
 import { getSiteTitle, type Site } from '@/lib/records/site';
 
-import { TILE_SIZE, TileRow, type RowAction } from './TileRow';
+import { TILE_SIZE, TileRow, type TileRowProps } from './TileRow';
 
-interface Props {
+export interface SiteRowProps extends Pick<TileRowProps, 'progress' | 'actions' | 'onPress'> {
   site: Site;
   /** Shown after the hostname. */
   detail?: string;
   isWatch?: boolean;
-  actions?: RowAction[];
-  onPress(): void;
 }
 
-export function SiteRow({ site, detail, isWatch, ...rowProps }: Props) {
+export function SiteRow({ site, detail, isWatch, ...rowProps }: SiteRowProps) {
   const hostname = getDisplayHostname(site.url);
   return (
     <TileRow

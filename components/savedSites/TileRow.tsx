@@ -4,27 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { ICON_SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 export const TILE_SIZE = 40;
 
-export interface RowAction {
+interface RowAction {
   icon: IconName;
   label: string;
   onPress(): void;
 }
 
-interface Props {
+export interface TileRowProps {
   tile: ReactNode;
   title: string;
   caption: string;
+  progress?: { label: string; progress: number };
   actions?: RowAction[];
   onPress(): void;
 }
 
-export function TileRow({ tile, title, caption, actions, onPress }: Props) {
+export function TileRow({ tile, title, caption, progress, actions, onPress }: TileRowProps) {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -41,6 +43,7 @@ export function TileRow({ tile, title, caption, actions, onPress }: Props) {
           <AppText variant="caption" numberOfLines={1} ellipsizeMode="head">
             {caption}
           </AppText>
+          {progress && <ProgressBar {...progress} style={styles.progress} />}
         </View>
       </Touchable>
       {actions?.map((action) => (
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
   },
   contentWithActions: { paddingVertical: SPACING.md, paddingRight: 0 },
+  progress: { marginTop: SPACING.xs },
   text: { flex: 1 },
   title: { fontSize: 16, textAlign: 'left' },
 });

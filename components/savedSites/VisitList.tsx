@@ -13,6 +13,7 @@ import { formatDay } from '@/lib/text/formatDay';
 
 import { SiteList } from './SiteList';
 import { SiteRow } from './SiteRow';
+import { WatchRow } from './WatchRow';
 
 const { clearHistory: clearStrings, empty: emptyStrings } = savedSitesStrings;
 
@@ -27,6 +28,7 @@ export function VisitList({ isWatchOnly = false }: { isWatchOnly?: boolean }) {
     const listedVisits = isWatchOnly ? visits.filter((visit) => visit.isWatch) : visits;
     return groupSites(listedVisits, (visit) => formatDay(visit.visitedAt));
   }, [isWatchOnly, visits]);
+  const Row = isWatchOnly ? WatchRow : SiteRow;
 
   async function clearHistory() {
     if (await clearVisits())
@@ -50,7 +52,7 @@ export function VisitList({ isWatchOnly = false }: { isWatchOnly?: boolean }) {
           />
         }
         renderSite={(visit) => (
-          <SiteRow
+          <Row
             site={visit}
             isWatch={visit.isWatch}
             detail={formatVisitTime(visit.visitedAt)}

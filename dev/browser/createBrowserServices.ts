@@ -1,5 +1,6 @@
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeIncomingLinks } from '@/dev/fakes/createFakeIncomingLinks';
+import { createFakeCastService } from '@/dev/fakes/createFakeCastService';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
 import { createFakePdfPrinter } from '@/dev/fakes/createFakePdfPrinter';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
@@ -14,6 +15,7 @@ import type { Services } from '@/services/Services';
 
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { createPersistentStorage, createTemporaryStorage } from './createBrowserStorage';
+import { createElementVideo } from './createElementVideo';
 import { createFrameWebView } from './createFrameWebView';
 import { createPreviewSearchIndex } from './createPreviewSearchIndex';
 import { downloadShareSheet } from './downloadShareSheet';
@@ -40,6 +42,7 @@ export async function createBrowserServices(): Promise<Services> {
   const services: Services = {
     ...(hasSampleData ? createTemporaryStorage() : await createPersistentStorage()),
     appWindow: createFakeAppWindow(),
+    castService: createFakeCastService(parameters.get('cast')),
     crypto: expoCrypto,
     documentPicker: browserDocumentPicker,
     httpClient: createHttpClient(fetchSampleFile),
@@ -55,6 +58,7 @@ export async function createBrowserServices(): Promise<Services> {
       expoCrypto
     ),
     websiteData: createFakeWebsiteData(parameters.get('incognito') !== 'unsupported'),
+    Video: createElementVideo(parameters.get('player')),
     WebView: createFrameWebView(networkStatus.isOnline),
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);

@@ -1,7 +1,9 @@
 import type { Favorite } from '@/lib/records/favorite';
+import type { PlaybackPosition } from '@/lib/records/playbackPosition';
 import type { Visit } from '@/lib/records/visit';
 import type { CoreServices } from '@/lib/services/CoreServices';
 import type { CryptoProvider } from '@/lib/services/CryptoProvider';
+import { createVideoKey } from '@/lib/video/createVideoKey';
 
 import { createRandom } from './createRandom';
 import { TEXT_GENERATORS } from './sampleText';
@@ -52,6 +54,20 @@ export function generateSampleVisits(crypto: CryptoProvider, visitCount: number)
   });
 }
 
+/** Returns a position for two in three watched pages, starting at 1:02:15 of the sample lecture. */
+function generateSamplePositions(visits: Visit[]): PlaybackPosition[] {
+  return visits
+    .filter((visit) => visit.isWatch)
+    .filter((_visit, index) => index % 3 !== 2)
+    .map(({ url, visitedAt }, index) => ({
+      videoKey: createVideoKey(url, 'https://lectures.example/media/tides.mp4')!,
+      pageUrl: url,
+      positionSec: 3_735 / (index + 1),
+      durationSec: 5_400,
+      updatedAt: visitedAt,
+    }));
+}
+
 export async function writeSampleHistory(
   { crypto, keyValueStorage }: CoreServices,
   visitCount: number
@@ -60,4 +76,6 @@ export async function writeSampleHistory(
   const visits = generateSampleVisits(crypto, visitCount);
   await keyValueStorage.setItem('pagewren:favorites', JSON.stringify(favorites));
   await keyValueStorage.setItem('pagewren:visits', JSON.stringify(visits));
+  const positions = generateSamplePositions(visits);
+  await keyValueStorage.setItem('pagewren:playbackPositions', JSON.stringify(positions));
 }

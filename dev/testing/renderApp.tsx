@@ -2,18 +2,22 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import type { ReactNode } from 'react';
 
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
+import { createFakeCastService } from '@/dev/fakes/createFakeCastService';
 import { createFakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
 import { StoresContext } from '@/hooks/useStores';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createStores } from '@/store/createStores';
 
+import { createFakeVideo } from './createFakeVideo';
 import { createFakeWebView } from './createFakeWebView';
 
 export function createTestServices() {
   return {
     ...createFakeCoreServices(),
+    ...createFakeVideo(),
     ...createFakeWebView(),
     appWindow: createFakeAppWindow(),
+    castService: createFakeCastService(),
   };
 }
 

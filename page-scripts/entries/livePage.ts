@@ -1,6 +1,7 @@
 import type { LivePageScriptOptions } from '@/lib/webView/livePageProtocol';
 import { reportDocument } from '@/page-scripts/livePage/reportDocument';
 import { suppressInterruptions } from '@/page-scripts/livePage/suppressInterruptions';
+import { observeVideos } from '@/page-scripts/video/observeVideos';
 
 const INSTALLED_FLAG = Symbol.for('livePage');
 
@@ -11,5 +12,8 @@ export function main({ isBackground }: LivePageScriptOptions): void {
 
   if (isBackground) suppressInterruptions();
   // The bridge exists only in the main frame.
-  if (window.ReactNativeWebView) reportDocument();
+  const isMainFrame = window.ReactNativeWebView !== undefined;
+  if (isMainFrame) reportDocument();
+  // A subframe that can see its own element is same-origin, and its parent observes it.
+  if (!isBackground && (isMainFrame || !window.frameElement)) observeVideos();
 }

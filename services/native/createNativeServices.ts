@@ -12,16 +12,19 @@ import { createNativeWebsiteData } from './createNativeWebsiteData';
 import { createIncomingLinks } from './createIncomingLinks';
 import { createNetInfoStatus } from './createNetInfoStatus';
 import { createPlatformSyncStore } from './createPlatformSyncStore';
+import { createSystemCastService } from './createSystemCastService';
 import { expoCrypto } from './expoCrypto';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoPdfPrinter } from './expoPdfPrinter';
 import { expoShareSheet } from './expoShareSheet';
 import { nativeAppWindow } from './nativeAppWindow';
+import { NativeVideo } from './NativeVideo';
 
 export function createNativeServices(): Services {
   return {
     appWindow: nativeAppWindow,
     cacheFiles: createExpoFileSystem(Paths.cache),
+    castService: createSystemCastService(),
     crypto: expoCrypto,
     documentFiles: createExpoFileSystem(Paths.document),
     documentPicker: expoDocumentPicker,
@@ -35,6 +38,7 @@ export function createNativeServices(): Services {
     summarizer: createAppleSummarizer(),
     syncStore: createPlatformSyncStore(),
     websiteData: createNativeWebsiteData(),
+    Video: NativeVideo,
     WebView,
   };
 }

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { createFakeWebsiteData } from '@/dev/fakes/createFakeWebsiteData';
 import { writeSampleHistory } from '@/dev/samples/sampleHistory';
 import {
   convertStory,
+  emitMessage,
   emitReaderEvent,
   finishPageLoad,
   getLiveWebView,
@@ -21,6 +22,7 @@ import {
   renderApp,
   type TestApp,
 } from '@/dev/testing/renderApp';
+import { createVideoReport, MP4_URL, serveStreams } from '@/dev/testing/videoFixtures';
 import type { ReaderTarget } from '@/lib/reader/ReaderTarget';
 import { DEFAULT_PREFERENCES } from '@/lib/records/preferences';
 import { VISIT_DELAY_MS } from '@/store/observeVisits';
@@ -64,6 +66,16 @@ async function openReader(readerTarget: ReaderTarget) {
   await advanceTime(0);
 }
 
+async function playInBothPlayers(url: string) {
+  await finishPageLoad(app, url);
+  for (const status of ['playing', 'paused'] as const)
+    await emitMessage(getLiveWebView(app), createVideoReport({ status, positionSec: 180 }), url);
+  await pressControl('Play natively');
+  fireEvent(screen.getByTestId('native-video'), 'load', { duration: 3_600, textTracks: [] });
+  await pressControl('Forward 60 seconds');
+  await pressControl('Close player');
+}
+
 async function readStorage() {
   const { keyValueStorage, documentFiles, cacheFiles, searchIndex } = app.services;
   const {
@@ -84,6 +96,7 @@ it('changes no stored byte but the mode and the explicit Favorite', async () => 
   const imageUrl = 'https://example.org/tide.png';
   const services = createTestServices();
   services.httpClient.responses.set(imageUrl, { body: PNG_BYTES });
+  serveStreams(services.httpClient);
   await writeSampleHistory(services, 3);
   app = await renderApp(services);
   await act(() => saveTestArticle(app.stores, { url: 'https://example.org/saved' }));
@@ -94,6 +107,7 @@ it('changes no stored byte but the mode and the explicit Favorite', async () => 
   await convertStory(app, { contentHtml: `${createParagraphHtml()}<img src="${imageUrl}">` });
   await emitReaderEvent(app, { type: 'imageRequest', url: imageUrl });
   await pressControl('Discard');
+  await playInBothPlayers('https://example.org/marker-731');
   await finishPageLoad(app, 'https://kept.example/', 'Kept');
   await advanceTime(VISIT_DELAY_MS);
   await pressControl('Add Favorite');
@@ -101,7 +115,7 @@ it('changes no stored byte but the mode and the explicit Favorite', async () => 
   await advanceTime(60_000);
 
   const storage = await readStorage();
-  expect(services.httpClient.requestedUrls).toEqual([imageUrl]);
+  expect(services.httpClient.requestedUrls).toEqual([imageUrl, MP4_URL]);
   expect(storage.otherData).toEqual(initialStorage.otherData);
   expect(JSON.parse(storage.preferences)).toEqual({
     ...DEFAULT_PREFERENCES,

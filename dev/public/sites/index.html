@@ -16,6 +16,8 @@
         ><b>fieldnotes.example/hedge</b>Lists, a table, math, code and footnotes</a
       ><a class="teaser" href="https://serial.example/chapter?n=1"
         ><b>serial.example</b>Thirty chapters</a
+      ><a class="teaser" href="https://lectures.example/"
+        ><b>lectures.example</b>MP4 and HLS video</a
       ><a class="teaser" href="https://yam.example/"><b>yam.example</b>Right-to-left text</a
       ><a class="teaser" href="https://unreachable.example/"
         ><b>unreachable.example</b>A load error</a
