@@ -35,6 +35,7 @@ test('collects a next link from pagination, which the content leaves out', async
 
 const LABEL_PAIRS = [
   ['« Previous', 'Next »'],
+  ['Older Post', 'Newer Post'],
   ['Previous: Neaps', 'Next: Springs'],
   ['Vorheriges Kapitel', 'Nächstes Kapitel'],
   ['Chapitre précédent', 'Chapitre suivant'],
@@ -77,6 +78,12 @@ test('finds the neighbours among page numbers', async ({ page }) => {
   expect(links).toEqual(['previous /story?page=2', 'next /story?page=4']);
 });
 
+test('takes older posts on the following page of an index as next', async ({ page }) => {
+  expect(await readLinks(page, '<a href="/story/page/2">Older posts</a>')).toEqual([
+    'next /story/page/2',
+  ]);
+});
+
 test('returns one next link when the page repeats it', async ({ page }) => {
   expect(await readLinks(page, '<a href="/b">Next</a><a href="/b#top">Next</a>')).toEqual([
     'next /b',
@@ -96,6 +103,17 @@ test('takes numbered chapters that include this page as contents', async ({ page
     '<select><option value="/story">Chapter 1</option><option value="/2">Chapter 2</option></select>';
 
   expect(await readLinks(page, menu)).toEqual(['chapter /story', 'chapter /2']);
+});
+
+test('takes chapters that count up from 1 as the contents of a title page', async ({ page }) => {
+  const list = createList({ '/1': 'Part 1', '/2': 'Part 2', '/3': 'Part 3', '/4': 'Part 4' });
+
+  expect(await readLinks(page, list)).toEqual([
+    'chapter /1',
+    'chapter /2',
+    'chapter /3',
+    'chapter /4',
+  ]);
 });
 
 const NON_CHAPTERS = {

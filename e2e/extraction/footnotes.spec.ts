@@ -12,6 +12,11 @@ testFragments([
     expectedHtml: NOTED_PARAGRAPH,
   },
   {
+    title: 'drops the heading that the notes stood under',
+    html: '<p>It rose.<sup><a href="#n">1</a></sup></p><h2>Notes</h2><ol><li id="n">Tide log</li></ol><h2>Later</h2>',
+    expectedHtml: `<p>It rose.${REFERENCE}</p><h2>Later</h2>${ENDNOTES}`,
+  },
+  {
     title: 'removes back-links',
     html: '<p>It rose.<sup id="r1"><a href="#n1">[1]</a></sup></p><ol><li id="n1">Tide log <a href="#r1">back</a></li></ol>',
     expectedHtml: NOTED_PARAGRAPH,

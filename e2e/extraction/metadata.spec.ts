@@ -17,6 +17,24 @@ test('takes the h1 closest to the document title', async ({ page }) => {
   expect(article.title).toBe(STORY_TITLE);
 });
 
+test('leaves out a kicker that shares the heading with the title', async ({ page }) => {
+  const article = await convertPage(page, `<h1><span>Long read</span> ${STORY_TITLE}</h1>${TEXT}`);
+
+  expect(article.title).toBe(STORY_TITLE);
+});
+
+test('takes the h1 of a page whose document title is only the site name', async ({ page }) => {
+  const article = await convertPage(page, createArticle(), { title: 'Example' });
+
+  expect(article.title).toBe(STORY_TITLE);
+});
+
+test('keeps a part number that the document title omits', async ({ page }) => {
+  const article = await convertPage(page, `<h1>${STORY_TITLE}: Part 2 of three</h1>${TEXT}`);
+
+  expect(article.title).toBe(`${STORY_TITLE}: Part 2 of three`);
+});
+
 test('removes the site name from the title of a page without a headline', async ({ page }) => {
   const article = await convertPage(page, TEXT, {
     title: 'Tidewater – Neaps',

@@ -32,14 +32,14 @@ function mapDirections(nextWords: string, previousWords: string): Map<string, Di
 }
 
 const DIRECTION_WORDS = mapDirections(
-  `next older siguiente siguientes próximo próxima seguinte suivant suivante suivants weiter vor
+  `next newer siguiente siguientes próximo próxima seguinte suivant suivante suivants weiter vor
   vorwärts nächste nächster nächstes successivo successiva avanti prossimo prossima volgende następna
   następny następne dalej nästa næste neste seuraava další následující következő următorul următoarea
   sonraki ileri berikutnya selanjutnya sau tiếp след следующая следующий следующие далее дальше
   вперед вперёд наступна наступний далі επόμενο επόμενη التالي التالية بعد بعدی הבא अगला ถัดไป
   หน้าถัดไป ตอนถัดไป ตอนต่อไป ${joinUnits('下', CHINESE_UNITS)} ${joinUnits('后', CHINESE_UNITS)}
   ${joinUnits('次', JAPANESE_UNITS)} ${joinUnits('다음', KOREAN_UNITS)}`,
-  `prev previous newer anterior anteriores précédent précédente précédents zurück vorherige
+  `prev previous older anterior anteriores précédent précédente précédents zurück vorherige
   vorheriger vorheriges vorige precedente indietro poprzednia poprzedni poprzednie wstecz föregående
   forrige edellinen předchozí előző önceki sebelumnya trước пред предыдущая предыдущий предыдущие
   назад попередня попередній προηγούμενο προηγούμενη السابق السابقة قبل قبلی הקודם पिछला ก่อนหน้า

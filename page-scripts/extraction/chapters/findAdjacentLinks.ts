@@ -13,13 +13,17 @@ const PAGER_SCORE = 2;
 const NUMBER_STEP_SCORE = 2;
 const PAGER_ANCESTOR_COUNT = 4;
 const MAX_LABEL_LENGTH = 40;
+const MAX_SYMBOL_LENGTH = 3;
 
+const NAMED_SELECTOR =
+  '[rel~=next], [rel*=prev], [class*=next], [class*=prev], a[class*=Next], a[class*=Prev]';
 const NEXT_NAME = /(?:^|[^_])next(?!js|gen)/i;
 const PREVIOUS_NAME = /prev(?!iew|ent)/i;
 const END_NAME = /(?:^|[^a-z])(?:last|first)(?![a-z])/i;
 const PAGER_NAME = /pagin|pager|paging|pages|page-?(?:nav|link|num|list)|(?:chapter|post)[-_]?nav/;
 /** Controls whose "next" moves something other than the article. */
-const WIDGET_NAME = /carousel|slider|swiper|slick|calendar|lightbox|comments?[-_](?:nav|pag)/;
+const WIDGET_NAME =
+  /carousel|slider|swiper|slick|calendar|date-(?:nav|next|prev)|lightbox|comments?[-_](?:nav|pag)/;
 
 interface Evidence {
   link: Element;
@@ -32,7 +36,7 @@ function readLabelEvidence(link: Element): Evidence | null {
   const text = link.textContent.trim();
   // Icons and numbers have their meaning in an attribute.
   const labels =
-    text.length > 3
+    text.length > MAX_SYMBOL_LENGTH
       ? [text]
       : [
           link.getAttribute('aria-label'),
@@ -44,7 +48,9 @@ function readLabelEvidence(link: Element): Evidence | null {
     const parsed = label && parseDirectionLabel(label.slice(0, MAX_LABEL_LENGTH));
     if (parsed) return { link, direction: parsed.direction, score: LABEL_SCORES[parsed.kind] };
   }
-  return text.length <= 4 && Number(text) > 0 ? { link, direction: null, score: 0 } : null;
+  return text.length <= MAX_SYMBOL_LENGTH && Number(text) > 0
+    ? { link, direction: null, score: 0 }
+    : null;
 }
 
 function readNameEvidence(link: Element | null, names: string, score: number): Evidence | null {
@@ -59,28 +65,25 @@ function findNamedLink(element: Element): Element | null {
   return element.closest('a') ?? (links[1] ? null : (links[0] ?? null));
 }
 
-/** Returns the evidence for each link, strongest kind first. */
+/** Returns the evidence for each link. A label comes first, as it decides the direction. */
 function collectEvidence(document: Document): Evidence[][] {
   const evidenceByLink = new Map<Element, Evidence[]>();
   const addEvidence = (evidence: Evidence | null) => {
     if (!evidence) return;
-    const others = evidenceByLink.get(evidence.link) ?? [];
-    if (others.length < 3) evidenceByLink.set(evidence.link, [...others, evidence]);
+    evidenceByLink.set(evidence.link, [...(evidenceByLink.get(evidence.link) ?? []), evidence]);
   };
 
   for (const link of document.links) addEvidence(readLabelEvidence(link));
   const namedLinks = new Set<Element | null>();
-  document
-    .querySelectorAll('[rel~=next], [rel*=prev], [class*=next], [class*=prev]')
-    .forEach((element) => {
-      addEvidence(readNameEvidence(element, element.getAttribute('rel') ?? '', REL_SCORE));
-      const link = findNamedLink(element);
-      const evidence = namedLinks.has(link)
-        ? null
-        : readNameEvidence(link, getNames(element), NAME_SCORE);
-      if (evidence) namedLinks.add(link);
-      addEvidence(evidence);
-    });
+  document.querySelectorAll(NAMED_SELECTOR).forEach((element) => {
+    addEvidence(readNameEvidence(element, element.getAttribute('rel') ?? '', REL_SCORE));
+    const link = findNamedLink(element);
+    const evidence = namedLinks.has(link)
+      ? null
+      : readNameEvidence(link, getNames(element), NAME_SCORE);
+    if (evidence) namedLinks.add(link);
+    addEvidence(evidence);
+  });
   return [...evidenceByLink.values()];
 }
 
@@ -92,7 +95,10 @@ function scoreLink(evidence: Evidence[], pageUrl: URL) {
   if (WIDGET_NAME.test(ancestorNames)) return null;
 
   const numberStep = computeNumberStep(pageUrl, url);
-  const relation = direction ?? (numberStep === 1 ? 'next' : 'previous');
+  const numberDirection = numberStep === 1 ? 'next' : 'previous';
+  // An older post precedes this one, but an index lists older posts on its next page.
+  const isIndexLink = Math.abs(numberStep ?? 0) === 1 && /older|newer/i.test(link.textContent);
+  const relation = direction === null || isIndexLink ? numberDirection : direction;
   let score = 0;
   for (const item of evidence) if (item.direction === relation) score += item.score;
   if (PAGER_NAME.test(ancestorNames)) score += PAGER_SCORE;

@@ -21,12 +21,21 @@ const CONTENTS_LABELS = createPhraseSet(`
   chapitres, índice, indice, sumário, capítulos, inhoud, inhoudsopgave, spis treści, daftar isi,
   mục lục, оглавление, содержание, зміст, 目次, 目录, 目錄, 목차, الفهرس, المحتويات, תוכן עניינים
 `);
-const NUMBERED_TITLE =
-  /^(?:(?:chapter|ch\.|part|episode|lesson|cap[ií]tulo|chapitre|kapitel|teil|capitolo|parte|partie|hoofdstuk|rozdział|bölüm|bab|chương|глава|часть|розділ|الفصل|פרק) ?(?:\d+|[ivxlc]+\b)|第.{1,6}[章話话回节]|제? ?\d+ ?[화장])/;
+const CHAPTER_WORDS = createWordSet(`
+  chapter ch. part episode lesson capítulo chapitre kapitel teil capitolo parte partie hoofdstuk
+  rozdział bölüm bab chương глава часть розділ الفصل פרק
+`);
+const CHAPTER_NUMBER = /^(?:\d|[ivxlc]+\b)/;
+const EAST_ASIAN_TITLE = /^(?:第.{1,6}[章話话回节]|제? ?\d+ ?[화장])/;
 
 interface Entry {
   title: string;
   url: URL;
+}
+
+function isNumberedTitle(title: string): boolean {
+  const [word, number = ''] = title.toLowerCase().split(' ', 2);
+  return CHAPTER_WORDS.has(word) ? CHAPTER_NUMBER.test(number) : EAST_ASIAN_TITLE.test(title);
 }
 
 function isContentsLabel(text: string | null): boolean {
@@ -64,17 +73,26 @@ function readEntries(items: Iterable<Element>): Map<string, Entry> {
   return entries;
 }
 
+/** Returns whether `entries` count up from chapter 1, as they do on the title page of a work. */
+function isCompleteWork(entries: Entry[]): boolean {
+  const numbers = entries.flatMap(({ title }) => /\d+/.exec(title)?.[0] ?? []);
+  return numbers.join().startsWith('1,2,3,4');
+}
+
 function readContentsList(list: Element, sequenceKeys: string[]): Entry[] {
   const items = list.getElementsByTagName(list.localName === 'select' ? 'option' : 'a');
   if (items.length < MIN_LINK_COUNT) return [];
   const isLabelled = isLabelledAsContents(list);
   // The first and last entries are often a preface and an index.
   const middleItem = items[Math.floor(items.length / 2)];
-  if (!isLabelled && !NUMBERED_TITLE.test(middleItem.textContent.trim().toLowerCase())) return [];
+  if (!isLabelled && !isNumberedTitle(middleItem.textContent.trim())) return [];
 
   const entries = readEntries(items);
-  // Numbered titles alone may list another work, unless they include this page or a neighbour.
-  const isSameWork = isLabelled || sequenceKeys.some((key) => entries.has(key));
+  // A few numbered titles may be headlines, unless they include this page or a neighbour.
+  const isSameWork =
+    isLabelled ||
+    sequenceKeys.some((key) => entries.has(key)) ||
+    isCompleteWork([...entries.values()]);
   return isSameWork && entries.size >= MIN_LINK_COUNT ? [...entries.values()] : [];
 }
 
@@ -89,6 +107,7 @@ export function findContentsLinks(document: Document, sequenceUrls: URL[]): Chap
   for (const list of document.querySelectorAll('nav, ol, ul, dl, select, .toc')) {
     if (outerList?.contains(list)) continue;
     if (list.matches('ol, ul, dl')) outerList = list;
+    if (list.closest('footer')) continue;
     const entries = readContentsList(list, sequenceKeys);
     if (entries.length > 0) outerList = list;
     if (entries.length > longestEntries.length) longestEntries = entries;

@@ -1,7 +1,12 @@
-import { collapseWhitespace } from '@/page-scripts/extraction/text';
+import { collapseWhitespace, createWordSet } from '@/page-scripts/extraction/text';
 import { getNodeText, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
 
 const MAX_LINK_DENSITY = 0.5;
+
+export const SOURCES_LABELS = createWordSet(`
+  bibliography footnotes notes references sources einzelnachweise quellen références referencias
+  примечания 脚注 参考文献
+`);
 
 export function getBlockText(block: PageNode): string {
   return collapseWhitespace(getNodeText(block));

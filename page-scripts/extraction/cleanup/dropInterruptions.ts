@@ -1,8 +1,8 @@
 import { isSiteLink } from '@/page-scripts/extraction/selection/isSiteLink';
 import { createPhraseSet, normalizeWords } from '@/page-scripts/extraction/text';
-import { findNodes, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
+import { findNodes, HEADING_TAGS, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
 
-import { getBlockText, isMostlyLinks, isRichBlock } from './blockText';
+import { getBlockText, isMostlyLinks, isRichBlock, SOURCES_LABELS } from './blockText';
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_CROSS_LINK_LENGTH = 250;
@@ -38,7 +38,18 @@ function isInterruption(block: PageNode): boolean {
   return INTERFACE_LABELS.has(words) || SLIDE_COUNTER.test(words);
 }
 
+/** The notes that stood under such a heading have moved to the end. */
+function isEmptyNotesHeading(block: PageNode, nextBlock: PageNode | undefined): boolean {
+  return (
+    HEADING_TAGS.has(block.tag) &&
+    nextBlock?.tag === block.tag &&
+    SOURCES_LABELS.has(normalizeWords(getBlockText(block)))
+  );
+}
+
 /** Drops labels such as "Advertisement" and links such as "Read also: …" between paragraphs. */
 export function dropInterruptions(blocks: PageNode[]): PageNode[] {
-  return blocks.filter((block) => !isInterruption(block));
+  return blocks.filter(
+    (block, index) => !isInterruption(block) && !isEmptyNotesHeading(block, blocks[index + 1])
+  );
 }

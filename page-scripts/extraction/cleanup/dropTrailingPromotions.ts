@@ -1,7 +1,7 @@
 import { normalizeWords } from '@/page-scripts/extraction/text';
 import { HEADING_TAGS, type PageNode } from '@/page-scripts/extraction/tree/PageNode';
 
-import { getBlockText, isMostlyLinks, isRichBlock } from './blockText';
+import { getBlockText, isMostlyLinks, isRichBlock, SOURCES_LABELS } from './blockText';
 
 const MAX_LABEL_LENGTH = 50;
 const MAX_NOTICE_LENGTH = 400;
@@ -12,8 +12,6 @@ const MAX_DROPPED_SHARE = 0.25;
 // These are tested against normalized words.
 const CLOSING_HEADING =
   /^(?:(?:related|similar|recent|popular|latest|recommended|more|other) (?:posts?|articles?|stories|news|content|reading|blogs?)(?: .*)?|related|you (?:may|might) (?:also )?(?:like|enjoy)|read (?:next|more)|up next|(?:about|meet) the authors?|share this(?: \w+)?|leave a (?:comment|reply)|was this \w+ helpful|how useful was this \w+)$/;
-const SOURCES_HEADING =
-  /^(?:references|sources|bibliography|notes|quellen|références|referencias|参考文献)$/;
 const APPEAL =
   /\b(?:newsletters?|subscribe|subscription|sign up|follow (?:\S+ ){1,6}(?:on|at)|(?:on|via) (?:twitter|facebook|instagram)|affiliate links?|originally (?:appeared|published))\b/;
 const NOTICE =
@@ -58,7 +56,7 @@ export function dropTrailingPromotions(blocks: PageNode[], byline: string | null
   const closingOffset = tailLabels.findIndex(
     (label) => label !== '' && CLOSING_HEADING.test(label)
   );
-  const hasSources = tailLabels.some((label) => SOURCES_HEADING.test(label));
+  const hasSources = tailLabels.some((label) => SOURCES_LABELS.has(label));
 
   let endIndex = closingOffset === -1 ? blocks.length : tailIndex + closingOffset;
   while (endIndex > tailIndex && isPromotion(blocks[endIndex - 1], byline)) {

@@ -125,7 +125,7 @@ export class MarkupWriter {
 
   private readAttributes(element: Element): HtmlAttributes {
     const attributes: HtmlAttributes = { id: this.fragmentLinks.takeId(element) };
-    if (element.matches(KEPT_ATTRIBUTE_SELECTOR)) {
+    if (element.hasAttributes() && element.matches(KEPT_ATTRIBUTE_SELECTOR)) {
       for (const name of KEPT_ATTRIBUTES) attributes[name] = element.getAttribute(name);
     }
     return attributes;

@@ -6,6 +6,8 @@ import type { SiteNameMatcher } from './siteNames';
 const TITLE_SEPARATOR = / [-–—·•»]+ | :: | ?[|｜] ?/g;
 /** A word, or one character of a script that is written without spaces. */
 const WORD = /[\u2e80-\u9fff]|[^\s\u2e80-\u9fff]+/g;
+/** One with a number, such as "Part 2", tells the articles of a series apart. */
+const SUBTITLE = /(?::| [-–—]) \D{10,150}$/;
 const HEADING_RULES = [
   // An h1 is usually the headline, even when search engines are given other words.
   { selector: 'h1', minSimilarity: 0.3 },
@@ -48,9 +50,17 @@ function readHeadingText(node: Node): string {
   if (node.nodeType === Node.TEXT_NODE) return (node as Text).data;
   if (node.nodeType !== Node.ELEMENT_NODE) return '';
   const element = node as Element;
-  if (element.matches('script, noscript, style, svg, button, .headerlink')) return '';
+  if (element.matches('script, noscript, style, svg, button, time, .headerlink')) return '';
   const text = Array.from(element.childNodes, readHeadingText).join('');
   return element.matches('br, div, p') ? ` ${text} ` : text;
+}
+
+/** Leaves out a kicker or subtitle when the rest of the heading is exactly a declared title. */
+function readHeadline(heading: Element, titleKeys: Set<string>): string {
+  const parts = Array.from(heading.childNodes, readHeadingText);
+  const text = collapseWhitespace(parts.join(''));
+  const candidates = [text, ...parts, text.replace(SUBTITLE, '')];
+  return collapseWhitespace(candidates.find((part) => titleKeys.has(normalizeWords(part))) ?? text);
 }
 
 function isHomeLink(heading: Element): boolean {
@@ -68,21 +78,28 @@ export function findTitle(
     ...declaredTitles.map((title) => removeSiteName(title, isSiteName, false)),
     removeSiteName(collapseWhitespace(document.title), isSiteName, true),
   ];
-  const titleWords = [...new Set(titles)].map(collectWords);
+  const titleKeys = new Set(titles.map(normalizeWords).filter(Boolean));
+  const titleWords = [...titleKeys].map(collectWords);
+
+  const articleTitle = titles.find((title) => title !== '' && !isSiteName(title));
 
   for (const { selector, minSimilarity } of HEADING_RULES) {
     const [best] = [...document.querySelectorAll(selector)]
       .slice(0, MAX_CANDIDATE_COUNT)
       .map((heading) => {
-        const text = collapseWhitespace(readHeadingText(heading));
+        const text = readHeadline(heading, titleKeys);
         const words = collectWords(text);
-        const similarity = Math.max(...titleWords.map((other) => computeSimilarity(words, other)));
+        const similarity = Math.max(
+          0,
+          ...titleWords.map((other) => computeSimilarity(words, other))
+        );
         return { text, heading, similarity };
       })
       .filter(({ text, heading }) => !isSiteName(text) && !isHomeLink(heading))
       .sort((left, right) => right.similarity - left.similarity);
-    if (best && best.similarity >= minSimilarity)
+    // A page that declares only the site's name leaves its first h1 as the one title.
+    if (best && (best.similarity >= minSimilarity || (selector === 'h1' && !articleTitle)))
       return { text: removeSiteName(best.text, isSiteName, false), heading: best.heading };
   }
-  return { text: titles.find((title) => !isSiteName(title)) ?? titles[0], heading: null };
+  return { text: articleTitle ?? titles[0], heading: null };
 }

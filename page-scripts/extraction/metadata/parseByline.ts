@@ -5,7 +5,7 @@ const LABEL =
 /** What follows the names: a date, or anything after a separator. */
 const SUFFIX = / [-–—|·•/](?: .*|$)|,? (?:on|in|[Uu]pdated|[Pp]ublished|Last)(?:[ :].*|$)|[,|]$/;
 const JOB_TITLE =
-  /(?:editor|writer|reporter|columnist|correspondent|contributor|director|manager|founder|ceo)s?$/;
+  /(?:editor|journalist|writer|reporter|columnist|correspondent|contributor|director|manager|founder|ceo)s?$/;
 const NON_NAME =
   /\d\d|\b\d\b|[!?:]|^(?:about|the authors?|share|follow|more|view|mins?|read|posted|written|published|updated|reviewed|edited)\b/;
 const INITIALS = /^[A-Z]{1,2}$/;

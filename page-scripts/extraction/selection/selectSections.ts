@@ -8,9 +8,11 @@ import {
 } from '@/page-scripts/extraction/tree/PageNode';
 
 /** Readability's time grows with the number of elements, so paragraphs are joined into passages. */
-const PASSAGES_PER_PAGE = 4;
+const PASSAGES_PER_PAGE = 3;
 /** On a page with more prose, every passage is cut to the same share of its length. */
 const MAX_OUTLINE_LENGTH = 2000;
+/** Readability does not take a shorter paragraph from beside the article. */
+const MIN_SECTION_PROSE_LENGTH = 80;
 const MAX_SIBLING_DISTANCE = 200;
 const MIN_LEAD_PROSE_LENGTH = 150;
 const MIN_LEAD_PROSE_SHARE = 0.6;
@@ -30,7 +32,9 @@ function collectPassages(node: PageNode, passageLength: number, passages: string
 
 /** Returns the child of `ancestor` that holds `root`, and its nearest siblings that have prose. */
 function listNearbyChildren(ancestor: PageNode, root: PageNode): PageNode[] {
-  const children = listChildNodes(ancestor).filter((child) => child.proseLength > 0);
+  const children = listChildNodes(ancestor).filter(
+    (child) => child.proseLength >= MIN_SECTION_PROSE_LENGTH
+  );
   const index = children.findIndex((child) => child.element.contains(root.element));
   return children.slice(
     Math.max(0, index - MAX_SIBLING_DISTANCE),

@@ -77,16 +77,24 @@ export function buildPageTree(
   excludedElements: Set<Element>,
   titleHeading: Element | null
 ): PageNode {
+  const { TEXT_NODE, ELEMENT_NODE } = Node;
   const classifyClass = createClassClassifier();
 
   function buildChildren(parent: Element, isInText: boolean): PageChild[] {
     if (!parent.firstElementChild) return [parent.textContent];
     const children: PageChild[] = [];
+    let isAfterBlock = false;
     for (let child = parent.firstChild; child; child = child.nextSibling) {
       const { nodeType } = child;
-      if (nodeType === TEXT_NODE) children.push((child as Text).data);
-      const node = nodeType === ELEMENT_NODE && buildNode(child as Element, isInText);
-      if (node) children.push(node);
+      if (nodeType === TEXT_NODE) {
+        const { data } = child as Text;
+        // Indentation between blocks would slow every later step.
+        if (!isAfterBlock || data.trim() !== '') children.push(data);
+      } else if (nodeType === ELEMENT_NODE) {
+        const node = buildNode(child as Element, isInText);
+        if (node) children.push(node);
+        isAfterBlock = node?.isBlock ?? false;
+      }
     }
     return children;
   }
@@ -129,6 +137,6 @@ export function buildPageTree(
     );
   }
 
-  const { TEXT_NODE, ELEMENT_NODE } = Node;
+  // Any root other than the body is a footnote, which is all text.
   return createNode(root, 'div', buildChildren(root, root.localName !== 'body'));
 }
