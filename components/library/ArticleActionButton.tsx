@@ -7,11 +7,11 @@ import { ICON_SIZE } from '@/constants/layout';
 
 import type { ArticleAction } from './useArticleActions';
 
-/** The longest label must fit a third of the narrowest row. */
+/** The longest label must fit a quarter of the narrowest row. */
 const MAX_FONT_SCALE = 1.1;
 
 interface Props extends TouchableProps {
-  action: ArticleAction;
+  action: Omit<ArticleAction, 'name'>;
   color: string;
 }
 

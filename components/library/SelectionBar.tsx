@@ -13,7 +13,7 @@ export function SelectionBar({ selection }: { selection: ArticleSelection }) {
   const { selectedIds, endSelection } = selection;
   const { colors } = useTheme();
   const bottom = useBottomBarInset();
-  const { getActions, overlays } = useArticleActions({
+  const { getActions, getExportAction, overlays } = useArticleActions({
     onDeleted: endSelection,
     onEdited: endSelection,
   });
@@ -23,9 +23,9 @@ export function SelectionBar({ selection }: { selection: ArticleSelection }) {
       role="toolbar"
       style={[styles.bar, { bottom, backgroundColor: colors.accent, borderColor: colors.accent }]}
     >
-      {getActions(selectedIds).map((action) => (
+      {[getExportAction(selectedIds), ...getActions(selectedIds)].map((action, index) => (
         <ArticleActionButton
-          key={action.name}
+          key={index}
           action={action}
           color={colors.inverseText}
           disabled={selectedIds.length === 0}

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 
+import { ArticleExportSheet } from '@/components/export/ArticleExportSheet';
+import { BookExportSheet } from '@/components/export/BookExportSheet';
 import type { IconName } from '@/components/ui/Icon';
 import type { MenuItem } from '@/components/ui/MenuRow';
 import { commonStrings } from '@/constants/strings/common';
+import { exportStrings } from '@/constants/strings/export';
 import { libraryStrings } from '@/constants/strings/library';
 import { useStores } from '@/hooks/useStores';
+import type { Article } from '@/lib/records/article';
 
 import { FolderNameSheet } from './folders/FolderNameSheet';
 import { MoveSheet } from './folders/MoveSheet';
@@ -33,6 +37,7 @@ interface PendingMove {
 export function useArticleActions({ onDeleted, onEdited }: Options = {}) {
   const { articles, articleDeletion, articleEditor } = useStores();
   const [pendingMove, setPendingMove] = useState<PendingMove | null>(null);
+  const [exportedArticles, setExportedArticles] = useState<Article[]>([]);
 
   const getArticles = (articleIds: string[]) =>
     articleIds.flatMap((id) => articles.getState().getRecord(id) ?? []);
@@ -68,9 +73,19 @@ export function useArticleActions({ onDeleted, onEdited }: Options = {}) {
     ];
   }
 
+  /** Separate from getActions, because a swipe does not offer it. */
+  function getExportAction(articleIds: string[]): Omit<ArticleAction, 'name'> {
+    return {
+      icon: 'share',
+      label: exportStrings.export,
+      onPress: () => setExportedArticles(getArticles(articleIds)),
+    };
+  }
+
   /** Returns no items for an article that is not in the library. */
   function getMenuItems(articleId: string): MenuItem[] {
-    return articles.getState().getRecord(articleId) ? getActions([articleId]) : [];
+    if (!articles.getState().getRecord(articleId)) return [];
+    return [getExportAction([articleId]), ...getActions([articleId])];
   }
 
   function renderMoveStep({ articleIds, step }: PendingMove) {
@@ -95,5 +110,16 @@ export function useArticleActions({ onDeleted, onEdited }: Options = {}) {
     );
   }
 
-  return { getActions, getMenuItems, overlays: pendingMove && renderMoveStep(pendingMove) };
+  function renderExportSheet() {
+    if (exportedArticles.length === 0) return null;
+    const closeSheet = () => setExportedArticles([]);
+    return exportedArticles.length === 1 ? (
+      <ArticleExportSheet article={exportedArticles[0]} onClose={closeSheet} />
+    ) : (
+      <BookExportSheet articles={exportedArticles} onClose={closeSheet} />
+    );
+  }
+
+  const overlays = pendingMove ? renderMoveStep(pendingMove) : renderExportSheet();
+  return { getActions, getExportAction, getMenuItems, overlays };
 }

@@ -1,4 +1,3 @@
-import { createDataUri } from '@/lib/images/articleImage';
 import { ARTICLE_STYLESHEET } from '@/lib/reader/articleStylesheet';
 import { createArticleHeaderHtml } from '@/lib/reader/createArticleHeaderHtml';
 import { createReaderStyle } from '@/lib/reader/readerStyle';
@@ -6,6 +5,7 @@ import type { ReaderSettings } from '@/lib/records/preferences';
 import { PDF_MARGIN_PT } from '@/lib/services/PdfPrinter';
 
 import { removeControlCharacters } from './content/removeControlCharacters';
+import { createImageEmbedder } from './createImageEmbedder';
 import type { ExportArticle } from './ExportArticle';
 import { convertToXhtml } from './xhtml/convertToXhtml';
 import { createSourceLink } from './xhtml/createSourceLink';
@@ -23,10 +23,12 @@ const PAGE_STYLESHEET = `
 @page { margin: ${PDF_MARGIN_PT}pt; background: var(--page-color); }
 @media print {
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  /* Paper does not scroll. */
-  pre { white-space: pre-wrap; overflow: visible; }
-  table:has(tr > :nth-child(5)) { font-size: 0.68em; }
-  table:has(tr > :nth-child(7)), td :is(a, code) { overflow-wrap: anywhere; }
+  /* Printed content cannot scroll, so it wraps or shrinks. */
+  pre { font-size: 0.7em; white-space: pre-wrap; overflow: visible; }
+  th, td { padding: 0.5em; }
+  table:has(tr > :nth-child(5)) { font-size: 9pt; }
+  table:has(tr > :nth-child(8)) { font-size: 7pt; }
+  table:has(tr > :nth-child(11)), td code { overflow-wrap: anywhere; }
   img { max-height: 7.5in; object-fit: contain; }
   tr, img, math { break-inside: avoid; }
 }
@@ -37,14 +39,15 @@ export function createHtmlDocument(
   { metadata, body, images }: ExportArticle,
   settings: ReaderSettings
 ): string {
-  // A background that follows the appearance is white: the file outlives tonight's dark mode.
+  // A background that follows the appearance is exported as white, also in dark mode.
   const style = createReaderStyle(settings, 'light');
   const imagesByUrl = new Map(images.map((image) => [image.url, image]));
+  const embedImage = createImageEmbedder('html');
   const { markup } = convertToXhtml(body.contentHtml, {
     baseUrl: metadata.url,
     resolveImage(url) {
       const image = imagesByUrl.get(url);
-      return image && createDataUri({ ...image, status: 'loaded' });
+      return image && embedImage(image);
     },
   });
 

@@ -1,7 +1,7 @@
-import { MAX_EXPORT_BOOK_BYTES, MAX_EXPORT_PAGE_BYTES } from '@/constants/limits';
 import { exportStrings } from '@/constants/strings/export';
 import { parseArticleHtml } from '@/lib/article/parseArticleHtml';
 import { createAnnotationLookup } from '@/lib/export/createAnnotationLookup';
+import { createByteCounter } from '@/lib/export/createByteCounter';
 import { createAnnotationsHtml } from '@/lib/export/createNotesHtml';
 import type { ExportImage } from '@/lib/export/epub/EpubBook';
 import type { ExportArticle } from '@/lib/export/ExportArticle';
@@ -12,15 +12,6 @@ import type { ProgressReporter } from '@/lib/export/ProgressReporter';
 import type { ExportContext } from './ExportContext';
 
 const { errors } = exportStrings;
-
-function assertWithinLimit(byteLength: number, format: ExportFormat) {
-  if (format === 'epub' && byteLength > MAX_EXPORT_BOOK_BYTES) {
-    throw new ExportError(errors.bookTooLarge);
-  }
-  if (format !== 'epub' && byteLength > MAX_EXPORT_PAGE_BYTES) {
-    throw new ExportError(errors.pageTooLarge);
-  }
-}
 
 /**
  * Reads at least one article from this device. An image that several of them use comes with the
@@ -42,15 +33,14 @@ export async function readExportArticles(
   const hasImages = format !== 'markdown' && format !== 'text';
   const loadedUrls = new Set<string>();
   const exportArticles: ExportArticle[] = [];
-  let byteLength = 0;
+  const countBytes = createByteCounter(format);
 
   for (const metadata of records) {
     const progress = exportArticles.length / records.length;
     await reportProgress(progress);
     const body = (await library.getState().readArticleContent(metadata.id))?.body;
     if (!body) throw new ExportError(errors.unreadable(metadata.title));
-    byteLength += body.contentHtml.length;
-    assertWithinLimit(byteLength, format);
+    countBytes(body.contentHtml.length);
 
     const articleImages: ExportImage[] = [];
     for (const url of hasImages ? parseArticleHtml(body.contentHtml).imageUrls : []) {
@@ -58,8 +48,7 @@ export async function readExportArticles(
       await reportProgress(progress);
       const image = await images.getState().readImage(metadata.id, url);
       if (image.status !== 'loaded') continue;
-      byteLength += image.bytes.length;
-      assertWithinLimit(byteLength, format);
+      countBytes(image.bytes.length);
       loadedUrls.add(url);
       articleImages.push({ url, mimeType: image.mimeType, bytes: image.bytes });
     }

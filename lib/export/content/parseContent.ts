@@ -1,11 +1,17 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { Parser } from 'htmlparser2';
 
 import { ALLOWED_TAGS, DISCARDED_CONTENT_TAGS } from '@/lib/article/allowedMarkup';
 
-import { createElement, isBlock, type ContentElement, type ContentNode } from './ContentNode';
+import {
+  createElement,
+  getRawText,
+  isBlock,
+  type ContentElement,
+  type ContentNode,
+} from './ContentNode';
 import { removeControlCharacters } from './removeControlCharacters';
 import { repairNesting } from './repairNesting';
+import { scanHtml } from './scanHtml';
 
 /** Deeper elements are unwrapped, which bounds the recursion of every writer. */
 const MAX_DEPTH = 64;
@@ -29,7 +35,8 @@ function isTexScript({ tag, attributes }: ContentElement): boolean {
   return tag === 'script' && (attributes.type ?? '').startsWith('math/tex');
 }
 
-function createFormula(script: ContentElement, tex: string): ContentElement {
+function createFormula(script: ContentElement): ContentElement {
+  const tex = getRawText(script);
   const display = script.attributes.type?.includes('mode=display') ? 'block' : 'inline';
   return createElement('math', [createElement('mtext', [tex])], { display, alttext: tex });
 }
@@ -59,20 +66,16 @@ export function parseContent(html: string): ContentNode[] {
     }
   }
 
-  function appendText(text: string) {
-    if (isTexScript(parent)) ancestors.at(-1)?.children.push(createFormula(parent, text));
-    else parent.children.push(decodeEntities(text, decodeHTML));
+  function closeElement() {
+    const element = parent;
+    parent = ancestors.pop() ?? root;
+    if (isTexScript(element)) parent.children.push(createFormula(element));
   }
 
-  new Parser(
-    {
-      onopentag: openElement,
-      ontext: appendText,
-      onclosetag: () => void (parent = ancestors.pop() ?? root),
-    },
-    // Without a JIT, the tokenizer is much faster when it need not look for entities.
-    { decodeEntities: false }
-  ).end(removeControlCharacters(html));
+  function appendText(text: string) {
+    parent.children.push(parent.tag === 'script' ? text : decodeEntities(text, decodeHTML));
+  }
 
+  scanHtml(removeControlCharacters(html), { openElement, closeElement, appendText });
   return repairNesting(root.children);
 }

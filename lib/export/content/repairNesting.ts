@@ -112,6 +112,9 @@ function repairNode(node: ContentNode): ContentNode {
       return repairRuby(node);
     case 'math':
       return repairMath(node);
+    case 'dfn':
+      // `i` looks the same, and may be nested.
+      return repairInlineElement({ ...node, tag: 'i' });
     case 'summary':
       return createElement('p', [repairInlineChildren({ ...node, tag: 'strong' })]);
   }

@@ -9,7 +9,7 @@ export interface ArchiveEntry {
 
 /** Setting up a compressor costs more than a shorter text gains. EPUB needs `mimetype` stored. */
 const MIN_COMPRESSED_LENGTH = 1_024;
-/** Level 9 makes a book about 7% smaller and takes much longer without a JIT. */
+/** Level 9 makes a book about a tenth smaller, and takes up to twice as long without a JIT. */
 const COMPRESSION_LEVEL = 1;
 
 function addEntry(zip: JSZip, { path, content }: ArchiveEntry) {

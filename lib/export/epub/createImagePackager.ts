@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import { createDataUri } from '@/lib/images/articleImage';
+import { createImageEmbedder } from '@/lib/export/createImageEmbedder';
 
 import type { EpubResource, ExportImage } from './EpubBook';
 
@@ -26,6 +26,7 @@ const FALLBACK_IMAGE: EpubResource = {
 export function createImagePackager(images: ExportImage[]) {
   const imagesByUrl = new Map(images.map((image) => [image.url, image]));
   const resourcesByUrl = new Map<string, EpubResource>();
+  const embedImage = createImageEmbedder('epub');
 
   function addResource({ url, mimeType, bytes }: ExportImage): EpubResource | undefined {
     const type = RASTER_TYPES[mimeType];
@@ -43,7 +44,7 @@ export function createImagePackager(images: ExportImage[]) {
       const image = imagesByUrl.get(url);
       if (!image) return undefined;
       // As a file, a website's SVG would be a content document, which can be invalid or scripted.
-      if (image.mimeType === 'image/svg+xml') return createDataUri({ ...image, status: 'loaded' });
+      if (image.mimeType === 'image/svg+xml') return embedImage(image);
       return (resourcesByUrl.get(url) ?? addResource(image))?.path;
     },
 

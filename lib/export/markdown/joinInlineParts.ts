@@ -8,8 +8,9 @@ export interface InlinePart {
 
 const DELIMITERS = { del: '~~', em: '*', strong: '**' };
 const ALPHANUMERIC = /[\p{L}\p{N}]/u;
-const PUNCTUATION = /\p{P}/u;
-const SPACE_OR_EDGE = /^[ \n\xA0]?$/;
+/** A newline counts because it becomes `<br>` in a table cell. */
+const PUNCTUATION = /[\p{P}\n]/u;
+const SPACE_OR_EDGE = /^[ \xA0]?$/;
 
 /** Returns the leading whitespace, the content and the trailing whitespace of `markdown`. */
 function splitPadding(markdown: string): [string, string, string] {
@@ -69,7 +70,7 @@ export function joinInlineParts(parts: InlinePart[], isNested: boolean): string 
     let markdown = applyEmphasis(part, { before, after }, isNested);
     const boundary = before + markdown[0];
     if (boundary === '  ') previous = previous.slice(0, -1);
-    else if (boundary === '![') previous = `${previous.slice(0, -1)}\\!`;
+    else if (boundary === '![' || boundary === '^[') previous = previous.replace(/.$/, '\\$&');
     else if (boundary === '](' || boundary === ']:') markdown = `\\${markdown}`;
     else if (boundary === '``' || boundary === '$$') markdown = ` ${markdown}`;
     output += previous;

@@ -37,10 +37,13 @@ const EMPHASIS_TAGS: Partial<Record<string, EmphasisTag>> = {
 };
 /** An http(s) or mailto URL, or a relative reference that is more than a fragment. */
 const SAFE_URL = /^(?:https?:|mailto:|[^:/?#]*[/?]|[^:#]+(?:#|$))/i;
+/** Even between backticks, this would turn an enclosing link into a link definition. */
+const LINK_LABEL_END = /^[^[]*\]:/;
 const RASTER_DATA_URI = /^data:image\/(?!svg)/i;
 
 function writeCode(element: ContentElement): string {
   const text = collapseWhitespace(getRawText(element));
+  if (LINK_LABEL_END.test(text)) return `<code>${escapeInlineText(text)}</code>`;
   const fence = createCodeFence(text, 1);
   const padding = fence.length > 1 ? ' ' : '';
   return wrapContent(fence + padding, text, padding + fence);

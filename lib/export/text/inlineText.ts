@@ -1,6 +1,6 @@
 import { getRawText, type ContentElement } from '@/lib/export/content/ContentNode';
 
-const BACKLINK_TEXT = /^[\s↩↑^\uFE0E\uFE0F]+$/;
+const BACKLINK_TEXT = /^[\s↩↑\uFE0E\uFE0F]+$/;
 
 /** Collapses whitespace as HTML does, which leaves no-break spaces alone. */
 export function collapseWhitespace(text: string): string {

@@ -9,7 +9,7 @@ const BOOLEAN = /^(?:true|false)$/;
 const PIXEL_COUNT = /^[1-9]\d{0,4}$/;
 const CELL_SPAN = /^[1-9]\d{0,2}$/;
 const MATH_LENGTH = /^-?\d*\.?\d+(?:em|ex|pt|px)?$/;
-const MATH_ALIGNMENT = /^(?:left|center|right)$/;
+const MATH_ALIGNMENT = /^(?:left|center|right)(?: (?:left|center|right))*$/;
 
 const GLOBAL_PATTERNS: ValuePatterns = {
   dir: /^(?:ltr|rtl|auto)$/,
@@ -37,13 +37,15 @@ const PATTERNS_BY_TAG: Partial<Record<string, ValuePatterns>> = {
     minsize: MATH_LENGTH,
     movablelimits: BOOLEAN,
     rspace: MATH_LENGTH,
+    separator: BOOLEAN,
     stretchy: BOOLEAN,
   },
   mover: { accent: BOOLEAN },
   mspace: { width: MATH_LENGTH },
   mstyle: { displaystyle: BOOLEAN, scriptlevel: /^\d$/ },
-  mtable: { displaystyle: BOOLEAN },
-  mtd: { columnalign: MATH_ALIGNMENT },
+  mtable: { columnalign: MATH_ALIGNMENT, displaystyle: BOOLEAN },
+  mtd: { columnspan: CELL_SPAN, rowspan: CELL_SPAN },
+  munder: { accentunder: BOOLEAN },
 };
 
 function isValidValue(patterns: ValuePatterns | undefined, name: string, value: string): boolean {
