@@ -22,6 +22,7 @@ export function FadingControls({ playerStore, isPinned, children }: Props) {
     playerStore,
     (state) => !state.isPaused && state.scrubSec === null && !isWaitingForData(state)
   );
+  const seekTimeMs = useStore(playerStore, (state) => state.seekTimeMs);
   const isMotionReduced = useReducedMotion();
   const [isIdle, setIsIdle] = useState(false);
   const [isTouching, setIsTouching] = useState(false);
@@ -30,11 +31,20 @@ export function FadingControls({ playerStore, isPinned, children }: Props) {
   const isVisible = !canFade || !isIdle;
   if (isIdle && !canFade) setIsIdle(false);
 
+  // A jump from the keyboard or a pointer comes without a touch.
+  useEffect(
+    () =>
+      playerStore.subscribe((state, previousState) => {
+        if (state.seekTimeMs !== previousState.seekTimeMs) setIsIdle(false);
+      }),
+    [playerStore]
+  );
+
   useEffect(() => {
     if (!canFade || isIdle || isTouching) return;
     const timeoutId = setTimeout(() => setIsIdle(true), CONTROLS_HIDE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [canFade, isIdle, isTouching]);
+  }, [canFade, isIdle, isTouching, seekTimeMs]);
 
   return (
     <View

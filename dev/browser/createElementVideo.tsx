@@ -16,7 +16,7 @@ export function createElementVideo(mode: string | null): Services['Video'] {
     const elementRef = useRef<HTMLVideoElement>(null);
     const url = convertToLocalUrl(String(source?.uri));
     const hasSubtitles = source?.type === 'm3u8';
-    const isShowingSubtitles = selectedTextTrack?.type === 'index';
+    const isShowingSubtitles = selectedTextTrack?.type !== 'disabled';
 
     const reportPictureInPicture = () =>
       props.onPictureInPictureStatusChanged?.({ isActive: !!document.pictureInPictureElement });

@@ -43,6 +43,7 @@ captureState('video-subtitles-menu', (page) => showHlsVideo(page, 'Subtitles'));
 captureAtAllWidths('video-player-subtitles', async (page) => {
   await showHlsVideo(page, 'Subtitles');
   await getRadio(page, 'English').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 });
 captureState('video-player-ended', async (page) => {
   await showLongVideo(page);

@@ -32,6 +32,8 @@ interface PlayerState {
   positionSec: number;
   /** The time under the scrubber's thumb while it is dragged. */
   scrubSec: number | null;
+  /** When the position last jumped, as a Unix time. */
+  seekTimeMs: number;
   bufferedSec: number;
   /** 0 for a live stream, and until the video has loaded. */
   durationSec: number;
@@ -66,7 +68,6 @@ export function createPlayerStore(
   const { recordPosition, flushPosition } = createPositionRecorder(playbackPositions);
   let video: VideoHandle | null = null;
   let isPauseRequested = false;
-  let seekTimeMs = -Infinity;
 
   return createStore<PlayerState>((set, get) => {
     function updatePosition(positionSec: number) {
@@ -91,6 +92,7 @@ export function createPlayerStore(
       hasEnded: false,
       positionSec: request.startSec,
       scrubSec: null,
+      seekTimeMs: 0,
       bufferedSec: 0,
       durationSec: 0,
       subtitleTracks: [],
@@ -108,7 +110,7 @@ export function createPlayerStore(
         const { durationSec } = get();
         if (durationSec === 0 || !Number.isFinite(targetSec)) return;
         const positionSec = Math.min(Math.max(targetSec, 0), durationSec);
-        seekTimeMs = Date.now();
+        set({ seekTimeMs: Date.now() });
         video?.seek(positionSec);
         if (positionSec === durationSec) return get().handleEnd();
         set({ hasEnded: false });
@@ -128,13 +130,14 @@ export function createPlayerStore(
 
       handleLoad(durationSec) {
         const hasDuration = !stream.isLive && v.is(mediaTimeSchema, durationSec);
-        set({ isLoaded: true, durationSec: hasDuration ? durationSec : 0 });
+        // The library now seeks to the start position.
+        set({ isLoaded: true, durationSec: hasDuration ? durationSec : 0, seekTimeMs: Date.now() });
       },
 
       handleProgress(positionSec, bufferedSec) {
         if (!get().isLoaded || get().hasEnded || !v.is(mediaTimeSchema, positionSec)) return;
         if (v.is(mediaTimeSchema, bufferedSec)) set({ bufferedSec });
-        if (Math.abs(Date.now() - seekTimeMs) >= SEEK_SETTLE_MS) updatePosition(positionSec);
+        if (Math.abs(Date.now() - get().seekTimeMs) >= SEEK_SETTLE_MS) updatePosition(positionSec);
       },
 
       // Android reports "not playing" just before it reports buffering, which is not a pause.

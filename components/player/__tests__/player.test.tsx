@@ -1,7 +1,8 @@
 import { impactAsync } from 'expo-haptics';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
+import { KeepAwake } from '@/components/player/KeepAwake';
 import { CONTROLS_HIDE_DELAY_MS, PLAYER_LOAD_TIMEOUT_MS } from '@/constants/video';
 import { emitMessage, getLiveWebView, openPage } from '@/dev/testing/appActions';
 import { advanceTime, pressControl, renderApp, type TestApp } from '@/dev/testing/renderApp';
@@ -51,6 +52,7 @@ async function openPlayer(sourceUrl = MP4_URL) {
 async function startPlayback({ sourceUrl = MP4_URL, duration = 3_600 } = {}) {
   await openPlayer(sourceUrl);
   await emitVideoEvent('onLoad', { duration, textTracks: [] });
+  await advanceTime(1_000);
 }
 
 beforeEach(async () => {
@@ -283,6 +285,24 @@ it('fades the controls in landscape until a tap', async () => {
 
   await pressControl('Show Controls');
   expect(screen.getByTestId('fading-controls')).toHaveStyle({ opacity: 1 });
+});
+
+it('shows the faded controls again after a jump', async () => {
+  await startPlayback();
+  setWindowSize(844, 390);
+  await advanceTime(CONTROLS_HIDE_DELAY_MS);
+
+  await pressControl('Forward 10 seconds');
+
+  expect(screen.getByTestId('fading-controls')).toHaveStyle({ opacity: 1 });
+});
+
+it('keeps the screen awake only during playback', async () => {
+  await startPlayback();
+  expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(1);
+
+  await pressControl('Pause');
+  expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(0);
 });
 
 describe('in Incognito', () => {

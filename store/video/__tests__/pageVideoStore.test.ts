@@ -3,6 +3,7 @@ import {
   createVideoReport,
   LECTURE_URL,
   listVideoCommands,
+  LIVE_PLAYLIST,
   MASTER_URL,
   serveStreams,
   VARIANT_URL,
@@ -96,6 +97,15 @@ it('keeps a video with its page when it plays on through single-page navigations
 
 it('saves nothing for a MediaSource without a playlist', async () => {
   await reportVideo({ sourceUrl: null, positionSec: 180 });
+
+  expect(getPositions()).toEqual([]);
+});
+
+it('keeps no position for a live stream that reports a finite duration', async () => {
+  app.services.httpClient.responses.set(VARIANT_URL, { body: LIVE_PLAYLIST });
+
+  await reportVideo({ sourceUrl: MASTER_URL, positionSec: 180 });
+  await reportVideo({ sourceUrl: MASTER_URL, positionSec: 190 });
 
   expect(getPositions()).toEqual([]);
 });
