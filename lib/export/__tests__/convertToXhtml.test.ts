@@ -32,6 +32,13 @@ it.each([
     '<a href="/n?a[]=|">a</a>',
     '<a href="https://example.org/n?a%5B%5D=%7C">a</a>',
   ],
+  [
+    'uppercase tags and unquoted values',
+    '<P LANG=he>1 < 2<P>b',
+    '<p lang="he">1 &lt; 2</p><p>b</p>',
+  ],
+  ['tags inside a script', '<p>a<script>"</p><b>"</SCRIPT>b</p>', '<p>ab</p>'],
+  ['an unfinished tag', 'a<b title="c', 'a<b></b>'],
   ['a missing image', '<img src="x.webp" alt="Mud">', '<span>[Mud]</span>'],
   ['scripts', '<script>x()</script><a href="javascript:x()" onclick="x()">a</a>', '<a>a</a>'],
 ])('repairs %s', (_name, html, expectedMarkup) => {

@@ -16,7 +16,7 @@ import { scanHtml } from './scanHtml';
 /** Deeper elements are unwrapped, which bounds the recursion of every writer. */
 const MAX_DEPTH = 64;
 const ALLOWED_TAG_SET = new Set(ALLOWED_TAGS);
-const DISCARDED_TAG_SET = new Set([...DISCARDED_CONTENT_TAGS, 'colgroup', 'rp']);
+const DISCARDED_TAG_SET = new Set([...DISCARDED_CONTENT_TAGS, 'rp']);
 const CONTAINER_TAG = /^(?:address|article|aside|center|footer|header|main|nav)$/;
 
 function decodeEntities(text: string, decodeText: (text: string) => string): string {
