@@ -88,7 +88,8 @@ function collectEvidence(document: Document): Evidence[][] {
 }
 
 function scoreLink(evidence: Evidence[], pageUrl: URL) {
-  const [{ link, direction }] = evidence;
+  const [{ link }] = evidence;
+  const direction = evidence.find((item) => item.direction)?.direction ?? null;
   const url = resolveSiteUrl(link.getAttribute('href') ?? '', link.ownerDocument);
   if (!url || getPageKey(url) === getPageKey(pageUrl)) return null;
   const ancestorNames = getAncestorNames(link);
@@ -97,10 +98,11 @@ function scoreLink(evidence: Evidence[], pageUrl: URL) {
   const numberStep = computeNumberStep(pageUrl, url);
   const numberDirection = numberStep === 1 ? 'next' : 'previous';
   // An older post precedes this one, but an index lists older posts on its next page.
-  const isIndexLink = Math.abs(numberStep ?? 0) === 1 && /older|newer/i.test(link.textContent);
+  const isIndexLink =
+    Math.abs(numberStep ?? 0) === 1 && /\b(?:older|newer)\b/i.test(link.textContent);
   const relation = direction === null || isIndexLink ? numberDirection : direction;
   let score = 0;
-  for (const item of evidence) if (item.direction === relation) score += item.score;
+  for (const item of evidence) if (item.direction === direction) score += item.score;
   if (PAGER_NAME.test(ancestorNames)) score += PAGER_SCORE;
   if (numberStep === (relation === 'next' ? 1 : -1)) score += NUMBER_STEP_SCORE;
   else if (END_NAME.test(getNames(link))) score -= NAME_SCORE;
