@@ -12,7 +12,7 @@ const { AndroidConfig, XML } = configPlugins;
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 const LOCAL_MODULES = {
   apple: ['air-play', 'cloud-files', 'website-data'],
-  android: ['website-data'],
+  android: ['launch-intent', 'website-data'],
 };
 const BLOCKED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -93,6 +93,28 @@ async function checkPlayback() {
   assert.deepEqual(readIosPlist('Info.plist').UIBackgroundModes, ['audio']);
 }
 
+async function checkDesktopSupport() {
+  const document = await readAndroidXml('AndroidManifest.xml');
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(document);
+  assert.match(activity.$['android:configChanges'], /\bdensity\b/);
+  assert.equal(document.manifest['uses-feature'][0].$['android:required'], 'false');
+  assert.equal(readIosPlist('Info.plist').UIRequiresFullScreen, false);
+}
+
+async function checkIncomingLinks() {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
+    await readAndroidXml('AndroidManifest.xml')
+  );
+  const acceptedData = activity['intent-filter']
+    .flatMap(({ data = [] }) => data)
+    .map(({ $ }) => $['android:scheme'] ?? $['android:mimeType']);
+  for (const value of ['http', 'https', 'text/plain'])
+    assert(acceptedData.includes(value), `No intent filter accepts ${value}`);
+  assert.deepEqual(readIosPlist('Pagewren.entitlements')['com.apple.security.application-groups'], [
+    'group.app.pagewren',
+  ]);
+}
+
 function checkEntitlements() {
   const entitlements = readIosPlist('Pagewren.entitlements');
   assert.deepEqual(entitlements['com.apple.developer.icloud-services'], ['CloudDocuments']);
@@ -132,6 +154,8 @@ try {
   await checkManifest();
   await checkBackupRules();
   await checkPlayback();
+  await checkDesktopSupport();
+  await checkIncomingLinks();
   checkInfoPlist();
   checkEntitlements();
   checkAutolinking();
