@@ -63,5 +63,7 @@ export async function createBrowserServices(): Promise<Services> {
   };
   if (sampleArticleCount > 0) await writeSampleLibrary(services, sampleArticleCount);
   if (sampleVisitCount > 0) await writeSampleHistory(services, sampleVisitCount);
+  // bench/interface times the launch from here, after the samples have been generated.
+  performance.mark('servicesReady');
   return services;
 }

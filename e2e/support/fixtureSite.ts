@@ -12,15 +12,20 @@ export function createParagraphs(count: number): string {
   ).join('');
 }
 
-/** Relaunches the app, and opens a page at fixture.example that has `articleHtml`. */
-export async function openFixture(page: Page, articleHtml: string) {
-  await page.route('**/sites/fixture.example/index.html', (route) =>
+/** Makes fixture.example a page that has `articleHtml`. */
+export async function serveFixture(page: Page, articleHtml: string) {
+  await page.route('**/sites/fixture.example/index.html*', (route) =>
     route.fulfill({
       contentType: 'text/html; charset=utf-8',
       headers: { 'Last-Modified': new Date().toUTCString() },
       body: `<!doctype html><title>${FIXTURE_TITLE}</title><article>${articleHtml}</article>`,
     })
   );
+}
+
+/** Relaunches the app and opens the fixture in the Browser. */
+export async function openFixture(page: Page, articleHtml: string) {
+  await serveFixture(page, articleHtml);
   await launchApp(page);
   await openAddress(page, 'fixture.example');
 }

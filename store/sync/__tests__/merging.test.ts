@@ -121,7 +121,7 @@ it('transfers nothing after a relaunch with nothing new', async () => {
 
   await (await launchDevice(remote, tablet.services)).syncNow();
 
-  expect(transfers.flatMap(({ mock }) => mock.calls)).toEqual([]);
+  for (const transfer of transfers) expect(transfer).not.toHaveBeenCalled();
 });
 
 it('keeps an edit that is made while a remote version is being read', async () => {
