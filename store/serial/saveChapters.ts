@@ -1,6 +1,4 @@
-import { getDomain } from 'tldts';
-
-import { getDisplayHostname } from '@/lib/address/getDisplayHostname';
+import { getSiteDomain } from '@/lib/address/getSiteDomain';
 import { normalizeUrl } from '@/lib/address/normalizeUrl';
 import { findAdjacentChapterUrl } from '@/lib/reader/findAdjacentChapterUrl';
 import type { ArticleContent, ChapterLink } from '@/lib/records/article';
@@ -32,10 +30,6 @@ export interface SerialRequest {
   maxChapterCount: number;
 }
 
-function getSite(url: string): string {
-  return getDomain(url, { allowPrivateDomains: true }) ?? getDisplayHostname(url);
-}
-
 /** Some sites list their chapters only on the first page, so its contents are the fallback. */
 function findNextUrl({ metadata, body }: ArticleContent, firstPageLinks: ChapterLink[]) {
   const contents = firstPageLinks.filter(({ relation }) => relation === 'chapter');
@@ -52,13 +46,13 @@ export async function saveChapters(
   { articles, folders, library, convertUrl, onChapterSaved }: Dependencies
 ): Promise<SerialStopReason> {
   const { findArticleByUrl, readArticleContent, saveArticle } = library.getState();
-  const site = getSite(firstChapter.metadata.url);
+  const site = getSiteDomain(firstChapter.metadata.url);
   const visitedUrls = new Set<string>();
   const unfiledIds: string[] = [];
   let savedCount = 0;
 
   function checkUrl(url: string): SerialStopReason | undefined {
-    if (getSite(url) !== site) return 'otherSite';
+    if (getSiteDomain(url) !== site) return 'otherSite';
     return visitedUrls.has(normalizeUrl(url)) ? 'loop' : undefined;
   }
 
@@ -75,7 +69,8 @@ export async function saveChapters(
     if (savedArticle) {
       if (!folders.getState().getRecord(savedArticle.folderId ?? ''))
         unfiledIds.push(savedArticle.id);
-      return true;
+      const hasReadableBody = (await readArticleContent(savedArticle.id)) !== null;
+      if (hasReadableBody) return true;
     }
     if (!(await saveArticle(chapter, { folderId }))) return false;
     if (chapter !== firstChapter) {

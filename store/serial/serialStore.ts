@@ -57,6 +57,11 @@ export function createSerialStore(context: StoreContext, library: LibraryStore) 
       return ['loadFailed', 'timeout'].includes(result.failure) ? 'loadFailed' : 'notConvertible';
     }
 
+    // Otherwise the remaining chapters would load with the other mode's website data.
+    context.preferences.subscribe((state, previousState) => {
+      if (state.browsingMode !== previousState.browsingMode) get().cancelSerial();
+    });
+
     return {
       progress: null,
       pageRequest: null,

@@ -1,6 +1,7 @@
 import type { FakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
 import { launchStores } from '@/dev/testing/fixtures';
 import { createChapter, getChapterUrl, serveChapters } from '@/dev/testing/serialSite';
+import { getBodyPath } from '@/lib/storage/articleBodyFiles';
 import type { LinkConversion } from '@/store/convertWhenLoaded';
 import type { Stores } from '@/store/createStores';
 import { MIN_LOAD_INTERVAL_MS } from '@/store/serial/serialStore';
@@ -113,4 +114,25 @@ it('cancels while a page is still loading', async () => {
     pageRequest: null,
     progress: { stopReason: 'cancelled' },
   });
+});
+
+it('loads no chapter of an Incognito serial in Standard mode', async () => {
+  const { updatePreferences } = stores.preferences.getState();
+  await updatePreferences({ browsingMode: 'incognito' });
+  await saveSerial(Infinity, MIN_LOAD_INTERVAL_MS / 2);
+
+  await updatePreferences({ browsingMode: 'standard' });
+  await jest.advanceTimersByTimeAsync(MIN_LOAD_INTERVAL_MS);
+
+  expect(getLoadedChapters()).toEqual([2]);
+});
+
+it('stores a saved chapter again when its body file is missing', async () => {
+  const { saveArticle, readArticleContent } = stores.library.getState();
+  const article = (await saveArticle(await createChapter(2)))!;
+  await services.documentFiles.deleteFile(getBodyPath(article));
+
+  await saveSerial(1);
+
+  expect(await readArticleContent(article.id)).not.toBeNull();
 });
