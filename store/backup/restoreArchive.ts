@@ -1,11 +1,16 @@
-import { sanitizeArticleHtml } from '@/lib/article/sanitizeArticleHtml';
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
 import type { BackupArchive } from '@/lib/backup/openBackupArchive';
 import { reuseLocalFolders, selectRestoredRecords } from '@/lib/backup/selectRestoredRecords';
 import type { Article } from '@/lib/records/article';
 import type { LiveRecord } from '@/lib/records/record';
-import { deleteStaleBodies, readBody, writeBody } from '@/lib/storage/articleBodyFiles';
+import {
+  deleteStaleBodies,
+  getBodyPath,
+  readBody,
+  writeBody,
+} from '@/lib/storage/articleBodyFiles';
 import type { CollectionName } from '@/lib/storage/collectionFile';
+import { sanitizeImportedBody } from '@/lib/storage/sanitizeImportedBody';
 import type { CollectionStore } from '@/store/collectionStore';
 import type { ImagesStore } from '@/store/imagesStore';
 import type { StoreContext } from '@/store/StoreContext';
@@ -40,14 +45,26 @@ async function writeMissingBodies(
     for (const { articleId, body } of readBodyFile(fileIndex)) {
       const article = articlesById.get(articleId);
       if (!article || (await readBody(documentFiles, article))) continue;
-      await writeBody(documentFiles, article, {
-        ...body,
-        contentHtml: sanitizeArticleHtml(body.contentHtml, article.url),
-      });
+      const sanitizedBody = sanitizeImportedBody(body, article.url);
+      if (sanitizedBody) await writeBody(documentFiles, article, sanitizedBody);
     }
     onProgress(VALIDATION_FRACTION + ((1 - VALIDATION_FRACTION) * (fileIndex + 1)) / bodyFileCount);
     await yieldToEventLoop();
   }
+}
+
+/** A backup can lack an article's body. That version must not replace a saved article. */
+async function omitReplacementsWithoutBody(
+  candidates: Article[],
+  { articles, documentFiles }: Dependencies
+): Promise<Article[]> {
+  const retainedArticles: Article[] = [];
+  for (const article of candidates) {
+    const isReplacement = articles.getState().getRecord(article.id) !== undefined;
+    if (!isReplacement || (await documentFiles.hasFile(getBodyPath(article))))
+      retainedArticles.push(article);
+  }
+  return retainedArticles;
 }
 
 /** Resolves to the number of records that it restores, in one write. */
@@ -74,14 +91,15 @@ export async function restoreArchive(
 
   const records = reuseLocalFolders(archive.records, folders.getState().records);
   const { getRecord, recordsById } = articles.getState();
-  const restoredArticles = selectRestoredRecords(records.articles, recordsById);
-  const replacedIds = restoredArticles.filter(({ id }) => getRecord(id)).map(({ id }) => id);
+  const newerArticles = selectRestoredRecords(records.articles, recordsById);
   // These stay as they are, but the backup can still supply a body file that they have lost.
   const unchangedArticles = records.articles.filter(
     ({ id, contentHash }) => getRecord(id)?.contentHash === contentHash
   );
-  await writeMissingBodies(archive, [...restoredArticles, ...unchangedArticles], dependencies);
+  await writeMissingBodies(archive, [...newerArticles, ...unchangedArticles], dependencies);
 
+  const restoredArticles = await omitReplacementsWithoutBody(newerArticles, dependencies);
+  const replacedIds = restoredArticles.filter(({ id }) => getRecord(id)).map(({ id }) => id);
   const restoredIds = restoredArticles.map(({ id }) => id);
   await images.getState().addPendingArticles(restoredIds);
   const restoredCounts = {

@@ -1,8 +1,8 @@
-import { sanitizeArticleHtml } from '@/lib/article/sanitizeArticleHtml';
 import type { Article } from '@/lib/records/article';
 import type { CollectionEntry } from '@/lib/records/collectionEntry';
 import { isLiveRecord, type LiveRecord, type StoredRecord } from '@/lib/records/record';
 import { deleteStaleBodies, getBodyPath, writeBody } from '@/lib/storage/articleBodyFiles';
+import { sanitizeImportedBody } from '@/lib/storage/sanitizeImportedBody';
 import {
   createDuplicateFolderTombstones,
   moveArticlesToSurvivors,
@@ -37,12 +37,9 @@ async function downloadBody(run: SyncRun, article: Article) {
   if (await run.documentFiles.hasFile(getBodyPath(article))) return;
   assertSyncEnabled(run);
   const remoteBody = await run.syncStore.pullBody(article.contentHash);
-  if (!remoteBody) return;
+  const body = remoteBody && sanitizeImportedBody(remoteBody, article.url);
+  if (!body) return;
 
-  const body = {
-    ...remoteBody,
-    contentHtml: sanitizeArticleHtml(remoteBody.contentHtml, article.url),
-  };
   await run.library
     .getState()
     .enqueueFileTask(() => writeBody(run.documentFiles, article, body))

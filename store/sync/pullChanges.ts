@@ -1,4 +1,6 @@
+import type { CollectionEntry } from '@/lib/records/collectionEntry';
 import type { RemoteBatch } from '@/lib/services/SyncStore';
+import { getBodyFileName } from '@/lib/sync/fileNames';
 import { isNewerRecord } from '@/lib/sync/mergeRecords';
 import { summarizeBatch } from '@/lib/sync/remoteManifest';
 
@@ -27,11 +29,22 @@ function removeMissingFiles({ manifest }: SyncRun, fileNames: Set<string>) {
   }
 }
 
-function recordBatches(run: SyncRun, batches: RemoteBatch[]) {
+/** A backup is restored whole, so a body that it lacks, as after a full quota, never arrives. */
+function isBodyLost({ syncStore }: SyncRun, entry: CollectionEntry, fileNames: Set<string>) {
+  return (
+    syncStore.kind === 'backup' &&
+    entry.collection === 'articles' &&
+    !entry.record.deleted &&
+    !fileNames.has(getBodyFileName(entry.record.contentHash))
+  );
+}
+
+function recordBatches(run: SyncRun, batches: RemoteBatch[], fileNames: Set<string>) {
   const localEntries = getLocalEntries(run);
   for (const { fileName, entries, isComplete } of batches) {
     const summary = summarizeBatch(entries, isComplete);
     for (const entry of entries) {
+      if (isBodyLost(run, entry, fileNames)) continue;
       const { id } = entry.record;
       const localRecord = localEntries.get(id)?.record;
       if (!localRecord || isNewerRecord(entry.record, localRecord)) summary.isComplete = false;
@@ -50,6 +63,6 @@ export async function pullChanges(run: SyncRun): Promise<Set<string>> {
     run,
     batches.flatMap(({ entries }) => entries)
   );
-  if (batches.length > 0) recordBatches(run, batches);
+  if (batches.length > 0) recordBatches(run, batches, fileNames);
   return fileNames;
 }

@@ -4,6 +4,7 @@ import {
   MAX_BACKUP_ARTICLE_COUNT,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_ENTRY_BYTES,
+  MAX_PAGE_DEPTH,
 } from '@/constants/limits';
 import {
   createBackupBytes,
@@ -113,6 +114,17 @@ describe('restoring into a fresh install', () => {
     expect(await readHtml(target)).toBe(createParagraphHtml());
   });
 
+  it('restores the other records when one body cannot be sanitized', async () => {
+    const deepHtml = '<div>'.repeat(MAX_PAGE_DEPTH + 1);
+
+    await restoreBackupBytes(
+      target,
+      editBackupFile('bodies-1.json', (text) => text.replace('<p>', deepHtml))
+    );
+
+    expect(target.stores.notes.getState().records).toHaveLength(1);
+  });
+
   it('reports a full disk and adds no article', async () => {
     simulateFullDisk(target.services.documentFiles);
 
@@ -139,6 +151,16 @@ describe('restoring into a library in use', () => {
     await restoreBackupBytes(source, backupBytes);
 
     expect(await readHtml(source)).toBe(createParagraphHtml(900));
+  });
+
+  it('keeps the saved text when the newer version in the backup has none', async () => {
+    await restoreBackupBytes(target, backupBytes);
+    const newer = await saveTestArticle(source.stores, { contentHtml: createParagraphHtml(900) });
+    await source.services.documentFiles.deleteFile(getBodyPath(newer));
+
+    await restoreBackupBytes(target, await createBackupBytes(source));
+
+    expect(await readHtml(target)).toBe(createParagraphHtml());
   });
 
   it('repairs a corrupt body file', async () => {

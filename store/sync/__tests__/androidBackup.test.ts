@@ -5,6 +5,7 @@ import { createTestContent, launchStores, saveTestArticle } from '@/dev/testing/
 import { launchDevice, saveTestNote, type Device } from '@/dev/testing/syncDevices';
 import { createBackupDirectory, MAX_BYTES_FOR_BODIES } from '@/lib/sync/createBackupDirectory';
 import { createBatchSyncStore } from '@/lib/sync/createBatchSyncStore';
+import { getBodyFileName } from '@/lib/sync/fileNames';
 
 let phone: Device;
 
@@ -39,6 +40,16 @@ it('imports a restored backup at first launch although preferences are not resto
   const { articles } = await reinstallApp();
 
   expect(articles.getState().records).toEqual([article]);
+});
+
+it('does not wait for a body that a restored backup lacks', async () => {
+  const { contentHash } = await saveTestArticle(phone);
+  await phone.syncNow();
+  await phone.services.documentFiles.deleteFile(`sync/${getBodyFileName(contentHash)}`);
+
+  const { sync } = await reinstallApp();
+
+  expect(sync.getState().isWaitingForRemote).toBe(false);
 });
 
 it('removes the backup files but keeps the library when turned off', async () => {

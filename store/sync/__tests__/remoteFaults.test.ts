@@ -1,3 +1,4 @@
+import { MAX_CONTENT_HTML_LENGTH, MAX_PAGE_DEPTH } from '@/constants/limits';
 import {
   createFakeSyncDirectory,
   type FakeSyncDirectory,
@@ -64,6 +65,17 @@ it('sanitizes a remote body', async () => {
   expect(
     (await tablet.library.getState().readArticleContent(article.id))?.body.contentHtml
   ).toMatch(/^<p>The pilots/);
+});
+
+it.each([
+  ['is nested too deeply', '<div>'.repeat(MAX_PAGE_DEPTH + 1)],
+  ['is too long once escaped', `${'x'.repeat(MAX_CONTENT_HTML_LENGTH - 1)}>`],
+])('waits without pausing when a remote body %s', async (_kind, contentHtml) => {
+  editRemoteFile(isBodyFileName, () => JSON.stringify({ contentHtml, chapterLinks: [] }));
+
+  await tablet.syncNow();
+
+  expect(tablet.sync.getState()).toMatchObject({ pauseReason: null, isWaitingForRemote: true });
 });
 
 it('deletes nothing and uploads everything again when the account changes', async () => {
