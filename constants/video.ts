@@ -1,3 +1,5 @@
+import { USER_AGENT } from './http';
+
 export const POSITION_SAVE_INTERVAL_MS = 5_000;
 export const MIN_POSITION_SEC = 5;
 export const END_MARGIN_SEC = 10;
@@ -17,7 +19,7 @@ export const PLAYER_LOAD_TIMEOUT_MS = 30_000;
 export const CONTROLS_HIDE_DELAY_MS = 3_500;
 
 /** Sent by the stream check and the player. Without headers, Android reuses its previous client. */
-export const STREAM_HEADERS = { 'User-Agent': 'Pagewren' };
+export const STREAM_HEADERS = { 'User-Agent': USER_AGENT };
 
 export const PLAYER_COLORS = {
   scrim: '#000000A6',

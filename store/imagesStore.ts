@@ -42,8 +42,22 @@ export function createImagesStore(context: StoreContext) {
 
   const getCache = (articleId: string) => createFileImageCache(documentFiles, crypto, articleId);
 
+  const getContentHash = (articleId: string) =>
+    articles.getState().getRecord(articleId)?.contentHash;
+
+  function createLoader(articleId: string): ImageLoader {
+    const cache = getCache(articleId);
+    // A download can end after its article's directory has been deleted.
+    const writeImage: ImageCache['writeImage'] = async (url, image) => {
+      if (!articles.getState().getRecord(articleId))
+        throw new Error(`Article "${articleId}" is deleted`);
+      await cache.writeImage(url, image);
+    };
+    return createImageLoader({ ...cache, writeImage }, httpClient);
+  }
+
   function getLoader(articleId: string): ImageLoader {
-    const loader = loaders.get(articleId) ?? createImageLoader(getCache(articleId), httpClient);
+    const loader = loaders.get(articleId) ?? createLoader(articleId);
     loaders.set(articleId, loader);
     return loader;
   }
@@ -73,14 +87,17 @@ export function createImagesStore(context: StoreContext) {
     }
 
     async function downloadBatch(articleIds: string[]) {
-      const finishedIds = new Set<string>();
+      const finishedHashes = new Map<string, string | undefined>();
       // Articles are enqueued one at a time, so a new one does not wait for a whole backlog.
       for (const articleId of articleIds) {
+        const contentHash = getContentHash(articleId);
         if (await enqueueArticle(() => downloadArticleImages(articleId)))
-          finishedIds.add(articleId);
+          finishedHashes.set(articleId, contentHash);
       }
-      if (finishedIds.size > 0)
-        await updateValue((ids) => ids.filter((id) => !finishedIds.has(id)));
+      // An article whose body has changed since then has other images to download.
+      const isFinished = (id: string) =>
+        finishedHashes.has(id) && finishedHashes.get(id) === getContentHash(id);
+      if (finishedHashes.size > 0) await updateValue((ids) => ids.filter((id) => !isFinished(id)));
     }
 
     return {

@@ -8,12 +8,10 @@ export interface LoadedImage {
 
 /** Failures that another attempt would repeat. */
 export const PERMANENT_IMAGE_FAILURES = ['imageTooLarge', 'articleTooLarge', 'notFound'] as const;
-export type PermanentImageFailure = (typeof PERMANENT_IMAGE_FAILURES)[number];
-
-/** `pending`: the download has not succeeded yet, and is retried when the device is online. */
-export type ImageFailure = PermanentImageFailure | 'pending';
+type PermanentImageFailure = (typeof PERMANENT_IMAGE_FAILURES)[number];
 
 export type CachedImage = LoadedImage | { status: PermanentImageFailure };
+/** `pending`: the download has not succeeded yet, and is retried when the device is online. */
 export type ArticleImage = CachedImage | { status: 'pending' };
 
 export function createDataUri({ bytes, mimeType }: LoadedImage): string {

@@ -1,3 +1,4 @@
+import { USER_AGENT } from '@/constants/http';
 import { MAX_IMAGE_BYTES } from '@/constants/limits';
 import type { HttpClient } from '@/lib/services/HttpClient';
 
@@ -5,7 +6,10 @@ import type { ArticleImage } from './articleImage';
 import { detectImageType } from './detectImageType';
 
 const REQUEST_OPTIONS = {
-  headers: { Accept: 'image/webp,image/png,image/jpeg,image/svg+xml,image/*;q=0.8' },
+  headers: {
+    Accept: 'image/webp,image/png,image/jpeg,image/svg+xml,image/*;q=0.8',
+    'User-Agent': USER_AGENT,
+  },
   maxBytes: MAX_IMAGE_BYTES,
   timeoutMs: 60_000,
 };

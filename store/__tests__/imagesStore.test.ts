@@ -1,5 +1,6 @@
 import { MAX_IMAGE_BYTES } from '@/constants/limits';
 import type { FakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
+import { readAllFiles } from '@/dev/testing/fileSystemFaults';
 import {
   createParagraphHtml,
   createTestContent,
@@ -7,15 +8,15 @@ import {
   PNG_BYTES,
   saveTestArticle,
 } from '@/dev/testing/fixtures';
+import { flushPromises } from '@/dev/testing/libraryFixtures';
 import { createMemoryImageCache } from '@/lib/images/imageCache';
+import { ARTICLES_DIRECTORY } from '@/lib/storage/articleBodyFiles';
 import type { Stores } from '@/store/createStores';
 
 const IMAGE_URL = 'https://example.org/a.png';
 
 let stores: Stores;
 let services: FakeCoreServices;
-
-const flushPromises = () => new Promise(setImmediate);
 
 function createHtml(imageUrls: string[]) {
   return createParagraphHtml() + imageUrls.map((url) => `<img src="${url}">`).join('');
@@ -114,4 +115,48 @@ it("saves a preview's images without a connection", async () => {
     });
 
   expect(await readImageStatus()).toBe('loaded');
+});
+
+it('names the app in the User-Agent header', async () => {
+  const fetchBytes = jest.spyOn(services.httpClient, 'fetchBytes');
+
+  await saveWithImages();
+
+  expect(fetchBytes.mock.lastCall?.[1].headers).toMatchObject({ 'User-Agent': 'Pagewren' });
+});
+
+describe('while an image is downloading', () => {
+  let finishDownload: () => Promise<unknown>;
+
+  beforeEach(async () => {
+    const response = { status: 200, contentType: null, bytes: PNG_BYTES, isTruncated: false };
+    jest.spyOn(services.httpClient, 'fetchBytes').mockImplementationOnce(
+      (url) =>
+        new Promise((resolve) => {
+          finishDownload = () => {
+            resolve({ ...response, url });
+            return flushPromises();
+          };
+        })
+    );
+    await saveWithImages();
+  });
+
+  it('keeps the article pending when an image of a new conversion fails', async () => {
+    await saveWithImages(['https://example.org/b.png']);
+
+    await finishDownload();
+
+    expect(stores.images.getState().pendingArticleIds).toHaveLength(1);
+  });
+
+  it('leaves no file of an article that is deleted', async () => {
+    const { records, deleteRecords } = stores.articles.getState();
+    await deleteRecords([records[0].id]);
+    await stores.articleDeletion.getState().purgeDeletedArticles();
+
+    await finishDownload();
+
+    expect(await readAllFiles(services.documentFiles, ARTICLES_DIRECTORY)).toEqual({});
+  });
 });
