@@ -4,7 +4,7 @@ import type { ArticleContent } from '@/lib/records/article';
 import type { PageStore } from './pageStore';
 
 /** Pages with slow adverts may never finish loading although their text has arrived. */
-export const LOAD_TIMEOUT_MS = 10_000;
+const LOAD_TIMEOUT_MS = 10_000;
 /** Time for a page that renders its text with scripts, or redirects with them. */
 export const RETRY_DELAY_MS = 1_200;
 const MAX_ATTEMPT_COUNT = 3;

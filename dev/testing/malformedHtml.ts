@@ -23,7 +23,7 @@ const TEXT_TOKENS = [
 ];
 
 /** Text that is full of Markdown and HTML syntax. */
-export const syntaxTextArbitrary = fc.string({
+const syntaxTextArbitrary = fc.string({
   unit: fc.constantFrom(...TEXT_TOKENS),
   maxLength: 5,
 });

@@ -12,7 +12,7 @@ export interface Site {
 }
 
 /** At up to 3 bytes a character, this keeps a list under Android's 2 MB limit for one value. */
-export const MAX_SITE_LIST_LENGTH = 500_000;
+const MAX_SITE_LIST_LENGTH = 500_000;
 
 export function getSiteTitle({ url, title }: Site): string {
   return title || getDisplayHostname(url);

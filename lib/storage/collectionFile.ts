@@ -5,7 +5,7 @@ import { tombstoneSchema, type LiveRecord, type StoredRecord } from '@/lib/recor
 import type { FileSystem } from '@/lib/services/FileSystem';
 import { parseJson } from '@/lib/text/parseJson';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export type CollectionName = 'articles' | 'folders' | 'notes' | 'summaries';
 

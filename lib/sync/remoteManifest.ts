@@ -7,7 +7,7 @@ import type { FileSystem } from '@/lib/services/FileSystem';
 import { writeFileAtomically } from '@/lib/storage/writeFileAtomically';
 import { parseJson } from '@/lib/text/parseJson';
 
-export const MANIFEST_PATH = 'sync-manifest.json';
+const MANIFEST_PATH = 'sync-manifest.json';
 
 const batchSummarySchema = v.object({
   /** The `updatedAt` of each record in the batch, by record id. */

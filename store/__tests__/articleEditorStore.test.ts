@@ -1,5 +1,5 @@
 import { simulateFullDisk } from '@/dev/testing/fileSystemFaults';
-import { getToastMessage, saveTestArticle } from '@/dev/testing/fixtures';
+import { getToastMessage, launchStores, saveTestArticle } from '@/dev/testing/fixtures';
 import { launchWithArticle, runUndo } from '@/dev/testing/libraryFixtures';
 
 describe('articleEditorStore', () => {
@@ -15,6 +15,21 @@ describe('articleEditorStore', () => {
       true,
       true,
     ]);
+  });
+
+  it('reads and writes no body for a launch and a favorite', async () => {
+    const { stores: previousStores, services, article } = await launchWithArticle();
+    await previousStores.searchIndex.getState().updateIndex();
+    await previousStores.images.getState().downloadImages();
+    const readText = jest.spyOn(services.documentFiles, 'readText');
+    const writeFile = jest.spyOn(services.documentFiles, 'writeFile');
+
+    const { stores } = await launchStores(services);
+    await stores.articleEditor.getState().setFavorite([article.id], true);
+    await stores.searchIndex.getState().updateIndex();
+
+    const paths = [...readText.mock.calls, ...writeFile.mock.calls].map(([path]) => path);
+    expect(paths).not.toContainEqual(expect.stringContaining(article.contentHash));
   });
 
   it('reverts only its own field on Undo', async () => {

@@ -16,7 +16,7 @@ import {
 import { createScriptCall } from '@/lib/webView/createScriptCall';
 import type { PageStore } from '@/store/pageStore';
 
-export const MAX_REPORTS_PER_WINDOW = 40;
+const MAX_REPORTS_PER_WINDOW = 40;
 const MAX_PLAYLIST_SEARCHES_PER_WINDOW = 3;
 const RATE_WINDOW_MS = 5_000;
 

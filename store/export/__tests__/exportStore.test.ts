@@ -246,3 +246,12 @@ describe('shared files', () => {
     expect(await readAllFiles(services.cacheFiles)).toEqual({});
   });
 });
+
+it('keeps the language and direction of a right-to-left article in HTML', async () => {
+  const { stores } = await launchStores();
+  const article = await saveTestArticle(stores, { language: 'he', textDirection: 'rtl' });
+
+  const file = await exportArticle(stores, article, 'html');
+
+  expect(file?.content).toContain('<html lang="he" dir="rtl">');
+});
