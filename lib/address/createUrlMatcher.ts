@@ -8,8 +8,9 @@ import { parseHttpUrl } from './parseHttpUrl';
 export function createUrlMatcher(url: string): (storedUrl: string) => boolean {
   const normalizedUrl = normalizeUrl(url);
   const { hostname = '', pathname = '' } = parseHttpUrl(normalizedUrl) ?? {};
-  return (storedUrl) =>
-    storedUrl.includes(pathname) &&
-    storedUrl.toLowerCase().includes(hostname) &&
-    normalizeUrl(storedUrl) === normalizedUrl;
+  // A web view can report a path with characters that `pathname` has escaped, such as `^`.
+  const isCandidate = (storedUrl: string) =>
+    storedUrl === url ||
+    (storedUrl.includes(pathname) && storedUrl.toLowerCase().includes(hostname));
+  return (storedUrl) => isCandidate(storedUrl) && normalizeUrl(storedUrl) === normalizedUrl;
 }
