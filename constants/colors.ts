@@ -13,7 +13,7 @@ const LIGHT_PALETTE = {
   cardBorder: '#BCC8DA',
   fieldBorder: '#7686A0',
   divider: '#DDE4EE',
-  library: '#15803D',
+  library: '#137538',
   notebook: '#915D16',
   savedSites: '#0369A1',
   incognito: '#4F46E5',
@@ -42,7 +42,7 @@ const DARK_PALETTE: Palette = {
   library: '#3ECB6C',
   notebook: '#FFD700',
   savedSites: '#05D9E8',
-  incognito: '#C58AFF',
+  incognito: '#C78EFF',
   destructive: '#FF6B81',
   warning: '#FFD08A',
   warningSurface: '#3A2E1C',
@@ -66,7 +66,7 @@ export interface ThemeColors {
 export const THEMES: Record<ThemeName, Record<ColorScheme, ThemeColors>> = {
   sky: {
     light: { accent: '#235EE0', backdrop: ['#F7FAFF', '#E4ECFB'], glows: ['#96BEFF', '#78A5FF'] },
-    dark: { accent: '#5AA5FF', backdrop: ['#05070D', '#05070D'], glows: ['#1C3A7A', '#1C3A7A'] },
+    dark: { accent: '#62AAFF', backdrop: ['#05070D', '#05070D'], glows: ['#1C3A7A', '#1C3A7A'] },
   },
   lagoon: {
     light: { accent: '#0F766E', backdrop: ['#F6FCFB', '#E1F2EF'], glows: ['#7FDCCB', '#62C9BC'] },
@@ -93,6 +93,8 @@ export const GLOW_OPACITIES: Record<ColorScheme, readonly [number, number]> = {
 
 /** Hexadecimal alpha suffix of a tint: 14%. */
 export const TINT_ALPHA = '24';
+/** Hexadecimal alpha suffix of the layer over a hovered control: 6%. */
+export const HOVER_ALPHA = '0F';
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';

@@ -57,7 +57,7 @@ export const READER_PALETTES: Record<ReaderBackground, ReaderPalette> = {
     text: '#E4E5E9',
     secondaryText: '#B9BCC5',
     link: '#A9CEFF',
-    highlight: '#62562B',
+    highlight: '#564A1C',
     surface: '#2C2E33',
     mutedSurface: '#2F3136',
     selectedSurface: '#55585F',
@@ -69,7 +69,7 @@ export const READER_PALETTES: Record<ReaderBackground, ReaderPalette> = {
     text: '#C9CBD1',
     secondaryText: '#9DA1AE',
     link: '#7DB7FF',
-    highlight: '#453A10',
+    highlight: '#41360E',
     surface: '#1D2133',
     mutedSurface: '#12141F',
     selectedSurface: '#3C425E',
@@ -78,6 +78,8 @@ export const READER_PALETTES: Record<ReaderBackground, ReaderPalette> = {
 };
 
 export const TEXT_SIZE_RANGE = { min: 12, max: 32, step: 1 } as const;
+/** Cap on the text size after system scaling, which leaves a phone about two words a line. */
+export const MAX_SCALED_TEXT_SIZE = 48;
 export const LINE_SPACING_RANGE = { min: 1, max: 2, step: 0.1 } as const;
 export const LINE_WIDTH_RANGE = { min: 40, max: 100, step: 1 } as const;
 

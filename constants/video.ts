@@ -22,7 +22,7 @@ export const CONTROLS_HIDE_DELAY_MS = 3_500;
 export const STREAM_HEADERS = { 'User-Agent': USER_AGENT };
 
 export const PLAYER_COLORS = {
-  scrim: '#000000A6',
+  scrim: '#000000BA',
   button: '#FFFFFF1F',
   track: '#FFFFFF33',
   bufferedTrack: '#FFFFFF52',

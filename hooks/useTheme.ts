@@ -9,6 +9,7 @@ import {
   type ThemeColors,
   type ThemeName,
 } from '@/constants/colors';
+import { READER_PALETTES, type ReaderBackground } from '@/constants/reader';
 import type { BrowsingMode } from '@/lib/records/preferences';
 
 export interface Theme {
@@ -25,6 +26,31 @@ export function createTheme(
   const colors = { ...PALETTES[colorScheme], ...THEMES[themeName][colorScheme] };
   if (browsingMode === 'incognito') colors.accent = colors.incognito;
   return { colorScheme, colors };
+}
+
+/** Returns the theme of the controls over a Reader page. */
+export function createReaderTheme(
+  background: ReaderBackground,
+  themeName: ThemeName,
+  browsingMode: BrowsingMode
+): Theme {
+  const palette = READER_PALETTES[background];
+  return {
+    colorScheme: palette.colorScheme,
+    colors: {
+      ...createTheme(palette.colorScheme, themeName, browsingMode).colors,
+      backdrop: [palette.page, palette.page],
+      text: palette.text,
+      secondaryText: palette.secondaryText,
+      surface: palette.surface,
+      cardStart: palette.surface,
+      cardEnd: palette.surface,
+      mutedSurface: palette.mutedSurface,
+      selectedSurface: palette.selectedSurface,
+      cardBorder: palette.border,
+      divider: palette.mutedSurface,
+    },
+  };
 }
 
 /** Returns the translucent tint of a six-digit hexadecimal colour. */
