@@ -20,7 +20,8 @@ async function enableSync(mode: string | null = null, kind: SyncKind = 'cloud') 
   await act(() => saveTestNote(app.stores, 'Tides'));
   await pressControl('Settings', 'tab');
   await act(
-    async () => void fireEvent(screen.getByRole('switch', { checked: false }), 'valueChange', true)
+    async () =>
+      void fireEvent(screen.getByLabelText(/^(iCloud sync|Android backup)$/), 'valueChange', true)
   );
   await advanceTime(0);
   return { app, remote };
