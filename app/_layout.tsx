@@ -12,6 +12,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppFonts } from '@/components/ui/useAppFonts';
 import { useToastLifecycle } from '@/components/ui/useToastLifecycle';
 import { useForegroundSync } from '@/hooks/useForegroundSync';
+import { useHardwareKeyboard } from '@/hooks/useHardwareKeyboard';
 import { useStores } from '@/hooks/useStores';
 import { loadStartupData, startBackgroundWork } from '@/store/startStores';
 
@@ -26,6 +27,7 @@ export default function RootLayout() {
   useIncognitoProtection();
   useToastLifecycle();
   useForegroundSync();
+  useHardwareKeyboard();
 
   useEffect(() => {
     void loadStartupData(stores).then(() => setIsDataLoaded(true));

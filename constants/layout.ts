@@ -7,6 +7,7 @@ export const CARD_GAP = SPACING.md;
 export const BORDER_WIDTH = 1.25;
 export const TOUCH_TARGET_SIZE = 48;
 export const BOTTOM_BAR_HEIGHT = 62;
+export const SIDEBAR_WIDTH = 216;
 
 export const MAX_CONTENT_WIDTH = 720;
 /** From this window width the bottom bar becomes a sidebar and sheets become centred panels. */

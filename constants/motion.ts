@@ -6,6 +6,7 @@ export const DURATION_MS = {
   sheetOut: 220,
   toast: 2_500,
   longToast: 7_000,
+  screenReaderActionToast: 60_000,
 } as const;
 
 /** Distance in points that a control moves down while it is pressed. */

@@ -18,5 +18,7 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Cap on system text scaling outside an article. Beyond it, single words outgrow a phone. */
+export const MAX_FONT_SCALE = 2;
 /** Cap on system text scaling inside bars, whose items share a fixed width. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -6,6 +6,8 @@ import type { AppWindow } from '@/lib/services/AppWindow';
 import type { CastService } from '@/lib/services/CastService';
 import type { CoreServices } from '@/lib/services/CoreServices';
 
+import type { ScreenReader } from './ScreenReader';
+
 export type WebViewRef = Pick<
   WebView,
   'goBack' | 'goForward' | 'reload' | 'stopLoading' | 'injectJavaScript' | 'postMessage'
@@ -25,6 +27,7 @@ export type VideoRef = Pick<
 export interface Services extends CoreServices {
   appWindow: AppWindow;
   castService: CastService;
+  screenReader: ScreenReader;
   Video: ComponentType<ReactVideoProps & { ref?: Ref<VideoRef> }>;
   WebView: ComponentType<WebViewProps & { ref?: Ref<WebViewRef> }>;
 }

@@ -11,6 +11,7 @@ interface ArticleViewState {
   headings: ArticleHeading[];
   position: { textOffset: number; progress: number } | null;
   areControlsVisible: boolean;
+  isFootnoteOpen: boolean;
   selection: PassageAnchor | null;
 
   attachWebView(webView: { postMessage(data: string): void } | null): void;
@@ -31,6 +32,7 @@ export function createArticleViewStore() {
     headings: [],
     position: null,
     areControlsVisible: true,
+    isFootnoteOpen: false,
     selection: null,
 
     attachWebView(handle) {
@@ -46,13 +48,20 @@ export function createArticleViewStore() {
 
     dispatchEvent(event) {
       if (event.type === 'ready') {
-        set({ loadCount: get().loadCount + 1, headings: event.headings, areControlsVisible: true });
+        set({
+          loadCount: get().loadCount + 1,
+          headings: event.headings,
+          areControlsVisible: true,
+          isFootnoteOpen: false,
+        });
       } else if (event.type === 'position') {
         set({ position: { textOffset: event.textOffset, progress: event.progress } });
       } else if (event.type === 'selection') {
         set({ selection: event.anchor });
       } else if (event.type === 'controlsVisibility') {
         set({ areControlsVisible: event.isVisible });
+      } else if (event.type === 'footnoteVisibility') {
+        set({ isFootnoteOpen: event.isVisible });
       }
       for (const listener of listeners) listener(event);
     },

@@ -18,6 +18,7 @@ import { createPreferencesStore } from './preferencesStore';
 import { createReadingPositionsStore } from './readingPositionsStore';
 import { createSearchIndexStore } from './searchIndexStore';
 import { createSerialStore } from './serial/serialStore';
+import { createShortcutsStore } from './shortcutsStore';
 import type { StoreContext } from './StoreContext';
 import { createSyncControlStore } from './sync/syncControlStore';
 import { createToastStore } from './toastStore';
@@ -59,6 +60,7 @@ export function createStores(services: CoreServices) {
     readingPositions,
     searchIndex,
     serial: createSerialStore(context, library),
+    shortcuts: createShortcutsStore(),
     sync: createSyncControlStore({ ...context, images, library }),
     visits: createVisitsStore(context, playbackPositions),
   };

@@ -6,6 +6,7 @@ import { Backdrop } from '@/components/ui/Backdrop';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Sidebar } from '@/components/ui/Sidebar';
 import { TabScene } from '@/components/ui/TabScene';
+import { SIDEBAR_WIDTH, SPACING } from '@/constants/layout';
 import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -19,7 +20,8 @@ export default function TabsLayout() {
       <Backdrop />
       <SafeAreaView edges={['left', 'right']} style={styles.tabs}>
         <Tabs
-          screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}
+          // Changing `tabBarPosition` would reattach the screens' views, and lose their state.
+          screenOptions={{ headerShown: false, sceneStyle: hasSidebar && styles.besideSidebar }}
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
           tabBar={({ state, navigation }) => (
             <TabNavigation
@@ -37,4 +39,5 @@ export default function TabsLayout() {
 
 const styles = StyleSheet.create({
   tabs: { flex: 1 },
+  besideSidebar: { marginLeft: SPACING.sm + SIDEBAR_WIDTH },
 });

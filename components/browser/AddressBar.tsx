@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,12 +9,16 @@ import { useTheme } from '@/hooks/useTheme';
 import type { PageStore } from '@/store/pageStore';
 
 import { HostnameButton } from './HostnameButton';
-import { PageMenu } from './PageMenu';
 
-export function AddressBar({ pageStore, onEdit }: { pageStore: PageStore; onEdit(): void }) {
+interface Props {
+  pageStore: PageStore;
+  onEdit(): void;
+  onOpenMenu(url: string): void;
+}
+
+export function AddressBar({ pageStore, onEdit, onOpenMenu }: Props) {
   const { colors } = useTheme();
   const { url, status, progress, reloadPage, stopLoading } = useStore(pageStore);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isLoading = status === 'loading';
 
   return (
@@ -33,7 +36,7 @@ export function AddressBar({ pageStore, onEdit }: { pageStore: PageStore; onEdit
         iconSize={ICON_SIZE.md}
         label={browserStrings.pageMenu}
         color={colors.secondaryText}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => onOpenMenu(url)}
       />
       {isLoading && (
         <ProgressBar
@@ -42,7 +45,6 @@ export function AddressBar({ pageStore, onEdit }: { pageStore: PageStore; onEdit
           style={styles.progress}
         />
       )}
-      {isMenuOpen && <PageMenu url={url} onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }

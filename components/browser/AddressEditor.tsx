@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { TextButton } from '@/components/ui/TextButton';
@@ -21,6 +22,9 @@ export function AddressEditor({ pageStore, onClose }: { pageStore: PageStore; on
   const resolveAddress = useAddressResolver();
   const [initialUrl] = useState(pageStore.getState().url);
   const [text, setText] = useState(initialUrl);
+  const { top, left, right } = useSafeAreaInsets();
+  // Extends past the safe area that contains the editor.
+  const scrimStyle = { top: -top, left: -left, right: -right, backgroundColor: colors.scrim };
 
   function openUrl(url: string) {
     pageStore.getState().loadUrl(url);
@@ -33,12 +37,12 @@ export function AddressEditor({ pageStore, onClose }: { pageStore: PageStore; on
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.editor, { backgroundColor: colors.scrim }]}>
+    <View onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, styles.editor]}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, scrimStyle]}
       />
       {text !== initialUrl && text.trim() !== '' && (
         <ScrollView

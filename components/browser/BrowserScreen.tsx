@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,7 +9,9 @@ import { PlayNativelyChip } from '@/components/video/PlayNativelyChip';
 import { ResumePrompt } from '@/components/video/ResumePrompt';
 import { usePageVideoStore } from '@/components/video/usePageVideoStore';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDismissHandler } from '@/hooks/useDismissHandler';
 import { usePageStore } from '@/hooks/usePageStore';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { useStores } from '@/hooks/useStores';
 import { observeVisits } from '@/store/observeVisits';
 import { hasPreviousPage } from '@/store/PageState';
@@ -18,6 +20,8 @@ import { AddressEditor } from './AddressEditor';
 import { BrowserToolbar } from './BrowserToolbar';
 import { HiddenControls } from './HiddenControls';
 import { LivePage } from './LivePage';
+import { usePageConversion } from './usePageConversion';
+import { INTERRUPTION_COOLDOWN_MS, usePageShortcuts } from './usePageShortcuts';
 
 export function BrowserScreen({ request }: { request: { url: string } }) {
   const { preferences, visits } = useStores();
@@ -27,6 +31,9 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
   const canGoBack = useStore(pageStore, hasPreviousPage);
   const [controls, setControls] = useState<'toolbar' | 'editor' | 'hidden'>('toolbar');
   const showToolbar = () => setControls('toolbar');
+  const editAddress = () => setControls('editor');
+  const { goBack, goForward, reloadPage } = pageStore.getState();
+  const conversion = usePageConversion(pageStore);
 
   useEffect(() => {
     if (request !== initialRequest.current) pageStore.getState().loadUrl(request.url);
@@ -37,8 +44,14 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
       return observeVisits(pageStore, visits.getState().recordVisit);
   }, [pageStore, preferences, visits]);
 
-  useBackHandler(controls !== 'toolbar', showToolbar);
-  useBackHandler(controls === 'toolbar' && canGoBack, pageStore.getState().goBack);
+  useShortcuts({ address: editAddress, back: router.back, forward: goForward, reload: reloadPage });
+  useDismissHandler(controls !== 'toolbar', showToolbar);
+  useBackHandler(controls === 'toolbar' && canGoBack, goBack);
+  usePageShortcuts(
+    pageStore,
+    { address: editAddress, escape: controls === 'hidden' ? showToolbar : undefined },
+    INTERRUPTION_COOLDOWN_MS
+  );
 
   return (
     <SafeAreaView
@@ -57,7 +70,8 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
             <BrowserToolbar
               pageStore={pageStore}
               videoStore={videoStore}
-              onEditAddress={() => setControls('editor')}
+              conversion={conversion}
+              onEditAddress={editAddress}
               onHide={() => setControls('hidden')}
             />
           )}
@@ -66,6 +80,7 @@ export function BrowserScreen({ request }: { request: { url: string } }) {
       </KeyboardAvoidingView>
       {controls === 'hidden' && <HiddenControls onShow={showToolbar} />}
       <ResumePrompt pageStore={pageStore} videoStore={videoStore} />
+      {conversion.replaceDialog}
     </SafeAreaView>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,10 +13,9 @@ import type { PageVideoStore } from '@/store/video/pageVideoStore';
 interface Props {
   pageStore: PageStore;
   videoStore: PageVideoStore;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function FavoriteButton({ pageStore, videoStore, style }: Props) {
+export function FavoriteButton({ pageStore, videoStore }: Props) {
   const { colors } = useTheme();
   const { toast } = useStores();
   const { favorites, addFavorite, removeFavorite } = useAppStore('favorites', (state) => state);
@@ -39,7 +37,6 @@ export function FavoriteButton({ pageStore, videoStore, style }: Props) {
       label={favorite ? browserStrings.removeFavorite : browserStrings.addFavorite}
       disabled={!favorite && !hasDocument}
       onPress={toggleFavorite}
-      style={style}
     />
   );
 }

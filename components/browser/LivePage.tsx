@@ -9,6 +9,7 @@ import type { PageStore } from '@/store/pageStore';
 
 import { PageLoadError } from './PageLoadError';
 import { PageWebView } from './PageWebView';
+import { usePageShortcuts } from './usePageShortcuts';
 
 interface Props {
   pageStore: PageStore;
@@ -21,7 +22,7 @@ interface Props {
  * The page closes when that session ends, so that it never loads in another one unasked.
  */
 export function LivePage({ pageStore, isBackground = false }: Props) {
-  const { network } = useStores();
+  const { network, shortcuts } = useStores();
   const support = useAppStore('incognito', (state) => state.support);
   const profileName = useAppStore('incognito', (state) => state.profileName);
   const [pageProfileName, setPageProfileName] = useState(profileName);
@@ -30,13 +31,20 @@ export function LivePage({ pageStore, isBackground = false }: Props) {
   const hasSessionEnded = pageProfileName !== profileName;
   const canLoad = !isUnsupported && !hasSessionEnded;
 
+  // A page can already do each of these to itself.
+  const { goBack, goForward, reloadPage } = pageStore.getState();
+  usePageShortcuts(
+    pageStore,
+    isBackground ? {} : { back: goBack, forward: goForward, reload: reloadPage }
+  );
+
   useEffect(() => {
-    const { url, handleLoadError, reloadPage } = pageStore.getState();
+    const { url, handleLoadError } = pageStore.getState();
     if (!canLoad) return handleLoadError(url);
     return network.subscribe(({ isOnline }) => {
       if (isOnline && pageStore.getState().status === 'failed') reloadPage();
     });
-  }, [canLoad, network, pageStore]);
+  }, [canLoad, network, pageStore, reloadPage]);
 
   function reopenPage() {
     pageStore.getState().resetPage();
@@ -63,7 +71,11 @@ export function LivePage({ pageStore, isBackground = false }: Props) {
     );
   }
 
-  return <View style={styles.page}>{renderContent()}</View>;
+  return (
+    <View onTouchStart={shortcuts.getState().handlePageTouch} style={styles.page}>
+      {renderContent()}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

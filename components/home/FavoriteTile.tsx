@@ -5,7 +5,7 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { SiteTile } from '@/components/ui/SiteTile';
 import { Touchable } from '@/components/ui/Touchable';
-import { ICON_SIZE, SPACING } from '@/constants/layout';
+import { ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { homeStrings } from '@/constants/strings/home';
 import { useTheme } from '@/hooks/useTheme';
 import type { Favorite } from '@/lib/records/favorite';
@@ -54,7 +54,7 @@ export function FavoriteTile({ favorite, isEditing, onOpen, onEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
+  tile: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2, borderRadius: RADIUS.field },
   title: { width: '100%' },
   badge: {
     position: 'absolute',

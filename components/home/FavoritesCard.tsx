@@ -22,7 +22,8 @@ import { FavoriteTile } from './FavoriteTile';
 const MAX_TILE_COUNT = 12;
 
 export function FavoritesCard({ onOpen }: { onOpen(url: string): void }) {
-  const columnCount = useLayout().hasSidebar ? 6 : 4;
+  const { hasLargeText, hasSidebar } = useLayout();
+  const columnCount = (hasSidebar ? 6 : 4) / (hasLargeText ? 2 : 1);
   const { favorites, removeFavorite } = useAppStore('favorites', (state) => state);
   const [isEditing, setIsEditing] = useState(false);
   const [menuFavorite, setMenuFavorite] = useState<Favorite | null>(null);

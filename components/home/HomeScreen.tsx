@@ -15,13 +15,14 @@ import { commonStrings } from '@/constants/strings/common';
 import { homeStrings } from '@/constants/strings/home';
 import { useAddressResolver } from '@/hooks/useAddressResolver';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDismissHandler } from '@/hooks/useDismissHandler';
 import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 import { HomeCards } from './HomeCards';
 import { ModeToggle } from './ModeToggle';
+import { useAddressShortcut } from './useAddressShortcut';
 
 /** Ends the Incognito session each time the user comes back to this screen. */
 function useSessionEndOnReturn() {
@@ -46,7 +47,8 @@ export function HomeScreen() {
     : { title: commonStrings.appName, leading: <AppLogo /> };
   const hasText = addressText.trim() !== '';
   const clearText = () => setAddressText('');
-  useBackHandler(hasText, clearText);
+  const inputRef = useAddressShortcut();
+  useDismissHandler(hasText, clearText);
   useSessionEndOnReturn();
 
   function openUrl(url: string) {
@@ -66,6 +68,7 @@ export function HomeScreen() {
         <Card>
           <TextField
             {...ADDRESS_INPUT_PROPS}
+            ref={inputRef}
             label={homeStrings.addressField}
             icon="globe-outline"
             value={addressText}

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { ICON_SIZE, SPACING } from '@/constants/layout';
 import { libraryStrings } from '@/constants/strings/library';
+import { useLayout } from '@/hooks/useLayout';
 import { getTint, useTheme } from '@/hooks/useTheme';
 import type { Article } from '@/lib/records/article';
 
@@ -30,6 +31,7 @@ interface Props {
 export function ArticleRow(props: Props) {
   const { article, actions, searchQuery, isOpen, isSelected, onPress, onOpenMenu } = props;
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const isSelecting = isSelected !== undefined;
 
   return (
@@ -66,7 +68,7 @@ export function ArticleRow(props: Props) {
             <ArticleDetails article={article} />
           </View>
         </View>
-        <ArticleThumbnail article={article} />
+        {!hasLargeText && <ArticleThumbnail article={article} />}
       </Touchable>
       {!isSelecting && (
         <IconButton
@@ -75,7 +77,7 @@ export function ArticleRow(props: Props) {
           color={colors.secondaryText}
           label={libraryStrings.articleOptions(article.title)}
           onPress={onOpenMenu}
-          style={styles.menuButton}
+          style={[styles.menuButton, !hasLargeText && styles.besideThumbnail]}
         />
       )}
     </View>
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   text: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs },
   besideMenuButton: { paddingRight: SPACING.xl },
-  menuButton: { position: 'absolute', right: THUMBNAIL_SIZE + SPACING.sm, bottom: 0 },
+  menuButton: { position: 'absolute', right: 0, bottom: 0 },
+  besideThumbnail: { right: THUMBNAIL_SIZE + SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDismissHandler } from '@/hooks/useDismissHandler';
 import type { Article } from '@/lib/records/article';
 
 /** Selection mode. Only listed articles count as selected, so no action reaches a hidden one. */
@@ -11,7 +11,7 @@ export function useArticleSelection(listedArticles: Article[]) {
     [checkedIds, listedArticles]
   );
   const endSelection = () => setCheckedIds(null);
-  useBackHandler(checkedIds !== null, endSelection);
+  useDismissHandler(checkedIds !== null, endSelection);
 
   return {
     isActive: checkedIds !== null,

@@ -10,6 +10,7 @@ import { CARD_GAP, ICON_SIZE, SPACING, TOUCH_TARGET_SIZE } from '@/constants/lay
 import { notebookStrings } from '@/constants/strings/notebook';
 import { FONT_FAMILY } from '@/constants/typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Note } from '@/lib/records/note';
@@ -27,6 +28,7 @@ interface Props {
 
 export const NoteCard = memo(function NoteCard({ note, onEdit, onOpenMenu }: Props) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { articles, library } = useStores();
   const { openBrowser, openReader } = useAppNavigation();
 
@@ -58,7 +60,7 @@ export const NoteCard = memo(function NoteCard({ note, onEdit, onOpenMenu }: Pro
         )}
       </Touchable>
       <View style={styles.footer}>
-        <View style={styles.source}>
+        <View style={hasLargeText ? styles.fullWidthSource : styles.source}>
           <AppText variant="caption" numberOfLines={1} style={styles.sourceTitle}>
             {note.sourceTitle}
           </AppText>
@@ -89,11 +91,13 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   source: { flex: 1, minWidth: 96 },
+  fullWidthSource: { width: '100%' },
   sourceTitle: { fontFamily: FONT_FAMILY.bold },
 });

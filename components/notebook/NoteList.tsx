@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListSearchField } from '@/components/ui/ListSearchField';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SearchField } from '@/components/ui/SearchField';
 import { CARD_GAP, SCREEN_GUTTER } from '@/constants/layout';
 import { notebookStrings } from '@/constants/strings/notebook';
 import { useBottomBarInset } from '@/hooks/useBottomBarInset';
@@ -37,12 +37,12 @@ export function NoteList({ notes, ...cardProps }: Props) {
 
   function changeQuery(nextQuery: string) {
     setQuery(nextQuery);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   return (
     <>
-      <SearchField
+      <ListSearchField
         label={notebookStrings.search}
         value={query}
         onChangeText={changeQuery}

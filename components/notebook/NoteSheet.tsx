@@ -87,6 +87,7 @@ export function NoteSheet({ note, onClose }: Props) {
           isExisting
             ? {
                 label: commonStrings.delete,
+                isDestructive: true,
                 onPress: () => overlay.closeThen(() => deleteNote(note)),
               }
             : undefined

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { DURATION_MS } from '@/constants/motion';
 import { browserStrings } from '@/constants/strings/browser';
 import { CONTROLS_HIDE_DELAY_MS, PLAYER_COLORS } from '@/constants/video';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { isWaitingForData, type PlayerStore } from '@/store/video/playerStore';
 
 interface Props {
@@ -26,8 +27,8 @@ export function FadingControls({ playerStore, isPinned, children }: Props) {
   const isMotionReduced = useReducedMotion();
   const [isIdle, setIsIdle] = useState(false);
   const [isTouching, setIsTouching] = useState(false);
-  const [usesScreenReader, setUsesScreenReader] = useState(false);
-  const canFade = isPlaying && !isPinned && !usesScreenReader;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const canFade = isPlaying && !isPinned && !isScreenReaderEnabled;
   const isVisible = !canFade || !isIdle;
   if (isIdle && !canFade) setIsIdle(false);
 
@@ -70,17 +71,15 @@ export function FadingControls({ playerStore, isPinned, children }: Props) {
           onPress={() => setIsIdle(true)}
           style={StyleSheet.absoluteFill}
         />
-        <SafeAreaView style={styles.content}>{children}</SafeAreaView>
+        <SafeAreaView onFocus={() => setIsIdle(false)} style={styles.content}>
+          {children}
+        </SafeAreaView>
       </Animated.View>
       {!isVisible && (
         <Pressable
           role="button"
           aria-label={browserStrings.showControls}
           onPress={() => setIsIdle(false)}
-          // Once a screen reader has asked for the controls, they stay.
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() => setUsesScreenReader(true)}
-          onAccessibilityTap={() => setUsesScreenReader(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { BOTTOM_BAR_HEIGHT, RADIUS } from '@/constants/layout';
+import { BOTTOM_BAR_HEIGHT, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 44,
+    minWidth: TOUCH_TARGET_SIZE,
     height: BOTTOM_BAR_HEIGHT,
     borderRadius: RADIUS.bar,
     alignItems: 'center',

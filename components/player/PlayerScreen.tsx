@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,8 @@ import { useStore } from 'zustand';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { BLACK } from '@/constants/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { JUMP_SEC } from '@/constants/video';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import type { PlayerRequest } from '@/lib/video/PlayerRequest';
 import type { VideoRef } from '@/services/Services';
 
@@ -34,6 +36,15 @@ export function PlayerScreen({ request }: { request: PlayerRequest }) {
   const [menuName, setMenuName] = useState<PlayerMenuName | null>(null);
   const isLandscape = width > height;
   const { page, stream } = request;
+
+  const { jumpBy, togglePlayback } = playerStore.getState();
+  useShortcuts({
+    togglePlayback,
+    jumpBack: () => jumpBy(-JUMP_SEC.short),
+    jumpForward: () => jumpBy(JUMP_SEC.short),
+    back: router.back,
+    escape: router.back,
+  });
 
   const header = <PlayerHeader page={page} />;
   const scrubber = <Scrubber playerStore={playerStore} isLive={stream.isLive} />;

@@ -5,6 +5,7 @@ import { SavedSummaries } from '@/components/summary/SavedSummaries';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useReaderEvent } from '@/hooks/useReaderEvent';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { parseArticleHtml } from '@/lib/article/parseArticleHtml';
 import { selectFindQuery } from '@/lib/reader/selectFindQuery';
 
@@ -19,6 +20,7 @@ import { ReaderSheets, type ReaderSheet } from './ReaderSheets';
 import { ReaderToolbar, type ViewMode } from './ReaderToolbar';
 import { ReadingProgressLine } from './ReadingProgressLine';
 import { SlidingEdge } from './SlidingEdge';
+import { useDocumentShortcuts } from './useDocumentShortcuts';
 import { useHighlights } from './useHighlights';
 import type { ReaderHistory } from './useReaderHistory';
 import { useReadingPosition } from './useReadingPosition';
@@ -59,10 +61,17 @@ export function ArticleScreen({ history, isEmbedded }: Props) {
     setFindQuery('');
   }
 
+  useDocumentShortcuts(viewStore);
+  useShortcuts({ find: startFind }, findQuery === null);
+
   return (
     <>
       <ReaderFrame isEmbedded={isEmbedded}>
-        <ArticlePanes url={content.metadata.url} viewMode={viewMode}>
+        <ArticlePanes
+          url={content.metadata.url}
+          viewMode={viewMode}
+          isRawMounted={selectedViewMode !== 'converted'}
+        >
           <ArticleWebView
             content={content}
             viewStore={viewStore}

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 
+import { MAX_SCALED_TEXT_SIZE } from '@/constants/reader';
 import { readerStrings } from '@/constants/strings/reader';
 import { useAppStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -31,7 +32,9 @@ export const ArticleWebView = memo(function ArticleWebView({
   const { attachWebView, dispatchEvent, sendCommand } = viewStore.getState();
   const loadCount = useStore(viewStore, (state) => state.loadCount);
   const settings = useAppStore('preferences', (state) => state.reader);
-  const style = createReaderStyle(settings, colorScheme, useWindowDimensions().fontScale);
+  const maxFontScale = MAX_SCALED_TEXT_SIZE / settings.textSize;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const style = createReaderStyle(settings, colorScheme, fontScale);
   const { variables, fontFaces } = style;
 
   function createDocument() {

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,8 +10,10 @@ import { SPACING } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { readerStrings } from '@/constants/strings/reader';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDismissHandler } from '@/hooks/useDismissHandler';
 import { useReaderEvent } from '@/hooks/useReaderEvent';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import type { ArticleViewStore } from '@/store/articleViewStore';
 
 const strings = readerStrings.find;
@@ -29,10 +31,16 @@ export function FindBar({ viewStore, initialQuery, onClose }: Props) {
   const loadCount = useStore(viewStore, (state) => state.loadCount);
   const [query, setQuery] = useState(initialQuery);
   const [{ matchCount, matchIndex }, setResult] = useState({ matchCount: 0, matchIndex: 0 });
+  const inputRef = useRef<TextInput>(null);
+  const hasQuery = query.trim() !== '';
+  const resultText =
+    matchCount > 0 ? strings.position(matchIndex + 1, matchCount) : strings.noMatches;
   const stepMatch = (step: 1 | -1) => sendCommand({ type: 'stepMatch', step });
 
   useReaderEvent(viewStore, 'findResult', setResult);
-  useBackHandler(true, onClose);
+  useAnnouncement(hasQuery ? resultText : undefined);
+  useShortcuts({ find: () => inputRef.current?.focus() });
+  useDismissHandler(true, onClose);
 
   useEffect(() => {
     if (loadCount > 0) sendCommand({ type: 'find', query });
@@ -43,6 +51,7 @@ export function FindBar({ viewStore, initialQuery, onClose }: Props) {
   return (
     <>
       <SearchField
+        ref={inputRef}
         label={strings.title}
         icon={undefined}
         autoFocus={initialQuery === ''}
@@ -54,14 +63,9 @@ export function FindBar({ viewStore, initialQuery, onClose }: Props) {
         onSubmitEditing={() => stepMatch(1)}
         style={styles.field}
         trailing={
-          query.trim() !== '' && (
-            <AppText
-              variant="caption"
-              aria-live="polite"
-              allowFontScaling={false}
-              style={styles.count}
-            >
-              {matchCount > 0 ? strings.position(matchIndex + 1, matchCount) : strings.noMatches}
+          hasQuery && (
+            <AppText variant="caption" allowFontScaling={false} style={styles.count}>
+              {resultText}
             </AppText>
           )
         }

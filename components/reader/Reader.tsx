@@ -1,7 +1,7 @@
-import { useBackHandler } from '@/hooks/useBackHandler';
 import type { ReaderTarget } from '@/lib/reader/ReaderTarget';
 
 import { ReaderPage } from './ReaderPage';
+import { useReaderBackNavigation } from './useReaderBackNavigation';
 import { useReaderHistory } from './useReaderHistory';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 export function Reader({ initialTarget, isEmbedded = false, onClose }: Props) {
   const history = useReaderHistory(initialTarget, onClose);
-  useBackHandler(history.canGoBack, history.goBack);
+  useReaderBackNavigation(history, isEmbedded);
 
   return <ReaderPage key={history.pageKey} history={history} isEmbedded={isEmbedded} />;
 }

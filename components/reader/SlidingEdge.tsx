@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
 import { READER_HEADER_HEIGHT } from '@/constants/reader';
 import { useFloatingBarOffset } from '@/hooks/useBottomBarInset';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 
 interface Props {
   edge: 'top' | 'bottom';
@@ -17,9 +18,11 @@ interface Props {
 export function SlidingEdge({ edge, isVisible, children }: Props) {
   const paddingBottom = useFloatingBarOffset();
   const height = useSharedValue(0);
+  // A screen reader cannot reach a control outside the window.
+  const isInWindow = useIsScreenReaderEnabled() || isVisible;
   const direction = edge === 'top' ? -1 : 1;
   const slideStyle = useAnimatedStyle(() => {
-    const offset = isVisible ? 0 : direction * height.get();
+    const offset = isInWindow ? 0 : direction * height.get();
     return { transform: [{ translateY: withTiming(offset, { duration: DURATION_MS.row }) }] };
   });
 

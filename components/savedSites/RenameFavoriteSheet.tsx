@@ -1,9 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { NameSheet } from '@/components/ui/NameSheet';
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import { commonStrings } from '@/constants/strings/common';
 import { savedSitesStrings } from '@/constants/strings/savedSites';
@@ -13,59 +8,30 @@ import { getDisplayHostname } from '@/lib/address/getDisplayHostname';
 import type { Favorite } from '@/lib/records/favorite';
 import { getSiteTitle } from '@/lib/records/site';
 
-export function RenameFavoriteSheet({
-  favorite,
-  onClose,
-}: {
+interface Props {
   favorite: Favorite;
   onClose(): void;
-}) {
+}
+
+export function RenameFavoriteSheet({ favorite, onClose }: Props) {
   const overlay = useOverlay(onClose);
   const { renameFavorite } = useStores().favorites.getState();
-  const [name, setName] = useState(getSiteTitle(favorite));
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const isBlank = name.trim() === '';
 
-  function requestClose() {
-    if (isBlank || name === getSiteTitle(favorite)) overlay.close();
-    else setIsConfirmingDiscard(true);
-  }
-
-  async function saveName() {
-    setHasSubmitted(true);
-    if (!isBlank && (await renameFavorite(favorite.id, name))) overlay.close();
+  async function saveName(name: string) {
+    if (name.trim() === '') return savedSitesStrings.nameRequired;
+    if (await renameFavorite(favorite.id, name)) overlay.close();
   }
 
   return (
-    <Sheet
+    <NameSheet
       overlay={overlay}
       title={savedSitesStrings.renameFavorite}
       subtitle={getDisplayHostname(favorite.url)}
-      onRequestClose={requestClose}
-      footer={<Button label={commonStrings.save} onPress={saveName} />}
-    >
-      <TextField
-        label={savedSitesStrings.name}
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-        maxLength={MAX_TITLE_LENGTH}
-        value={name}
-        error={hasSubmitted && isBlank ? savedSitesStrings.nameRequired : undefined}
-        onChangeText={setName}
-        onSubmitEditing={saveName}
-      />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          icon="create-outline"
-          {...savedSitesStrings.discardName}
-          confirmLabel={commonStrings.discard}
-          onConfirm={overlay.close}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+      field={{ label: savedSitesStrings.name, icon: 'star-outline', maxLength: MAX_TITLE_LENGTH }}
+      initialName={getSiteTitle(favorite)}
+      submitLabel={commonStrings.save}
+      discardDialog={savedSitesStrings.discardName}
+      onSubmit={saveName}
+    />
   );
 }

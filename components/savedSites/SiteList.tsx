@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { JoinedRow } from '@/components/ui/JoinedRow';
+import { ListSearchField } from '@/components/ui/ListSearchField';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_GUTTER, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { savedSitesStrings } from '@/constants/strings/savedSites';
 import { useBottomBarInset } from '@/hooks/useBottomBarInset';
@@ -49,7 +49,7 @@ export function SiteList<T extends Site & { id: string }>({
 
   return (
     <>
-      <SearchField
+      <ListSearchField
         label={savedSitesStrings.search}
         value={query}
         onChangeText={setQuery}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { ICON_SIZE, SPACING } from '@/constants/layout';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 export const TILE_SIZE = 40;
@@ -28,6 +29,7 @@ export interface TileRowProps {
 
 export function TileRow({ tile, title, caption, progress, actions, onPress }: TileRowProps) {
   const { colors } = useTheme();
+  const lineCount = useLayout().hasLargeText ? 3 : 1;
   return (
     <View style={styles.row}>
       <Touchable
@@ -37,10 +39,10 @@ export function TileRow({ tile, title, caption, progress, actions, onPress }: Ti
       >
         {tile}
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="caption" numberOfLines={1} ellipsizeMode="head">
+          <AppText variant="caption" numberOfLines={lineCount} ellipsizeMode="head">
             {caption}
           </AppText>
           {progress && <ProgressBar {...progress} style={styles.progress} />}

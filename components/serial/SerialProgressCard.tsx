@@ -8,6 +8,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { serialStrings } from '@/constants/strings/serial';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -24,6 +25,9 @@ export function SerialProgressCard({ onDone, style }: Props) {
   const folderName = useAppStore(
     'folders',
     (state) => state.getRecord(progress?.folderId ?? '')?.name ?? commonStrings.tabs.library
+  );
+  useAnnouncement(
+    progress?.stopReason ? serialStrings.stopReasons[progress.stopReason] : undefined
   );
   if (!progress) return null;
 

@@ -60,6 +60,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   swatches: { flexDirection: 'row' },
-  target: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, padding: 6 },
+  target: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    padding: 6,
+    borderRadius: RADIUS.pill,
+  },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

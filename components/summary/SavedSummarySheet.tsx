@@ -21,6 +21,7 @@ export function SavedSummarySheet({ summary, onClose }: { summary: Summary; onCl
       subtitle={formatDay(summary.createdAt)}
       action={{
         label: commonStrings.delete,
+        isDestructive: true,
         onPress: () => overlay.closeThen(() => deleteSummary(summary)),
       }}
       footer={

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 interface Props extends TextProps {
@@ -15,6 +15,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...textPro
   const defaultColor = variant === 'caption' ? colors.secondaryText : colors.text;
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

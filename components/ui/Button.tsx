@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { getTint, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -16,6 +16,8 @@ interface Props extends TouchableProps {
   isBusy?: boolean;
   /** For bars: less padding, and limited text scaling. */
   isCompact?: boolean;
+  /** Shows only the icon. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
 }
 
 export function Button({
@@ -24,6 +26,7 @@ export function Button({
   icon,
   isBusy,
   isCompact,
+  isLabelHidden,
   onPress,
   style,
   ...touchableProps
@@ -46,15 +49,17 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={labelColor} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={ICON_SIZE.md} color={labelColor} />}
-      <AppText
-        variant="rowTitle"
-        color={labelColor}
-        isCentered
-        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
-        style={[styles.label, isCompact && styles.compactLabel]}
-      >
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText
+          variant="rowTitle"
+          color={labelColor}
+          isCentered
+          maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+          style={[styles.label, isCompact && styles.compactLabel]}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -68,7 +73,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.bar,
   },
   compact: { paddingHorizontal: SPACING.lg, gap: SPACING.xs },
   label: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
 import type { OverlayController } from '@/hooks/useOverlay';
@@ -23,6 +24,7 @@ interface Props {
 
 export function Dialog({ overlay, icon, iconColor, title, message, children }: Props) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const visibility = useSharedValue(0);
   const transitionStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
 
@@ -34,7 +36,7 @@ export function Dialog({ overlay, icon, iconColor, title, message, children }: P
       scrimColor={colors.scrim}
       onRequestClose={overlay.close}
     >
-      <View style={styles.container}>
+      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View style={[styles.frame, transitionStyle]}>
           <FloatingBar style={styles.surface}>
             <ScrollView
@@ -67,8 +69,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.xxxl,
+    padding: SPACING.xl,
     pointerEvents: 'box-none',
   },
   frame: { flexShrink: 1, width: '100%', maxWidth: 360 },

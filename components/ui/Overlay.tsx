@@ -12,7 +12,9 @@ import Animated, {
 import { DURATION_MS } from '@/constants/motion';
 import type { OverlayController } from '@/hooks/useOverlay';
 
+import { FocusScope } from './FocusScope';
 import { ToastHost } from './ToastHost';
+import { useModalShortcuts } from './useModalShortcuts';
 
 interface Props {
   overlay: OverlayController;
@@ -52,6 +54,8 @@ export function Overlay({
     return () => clearTimeout(timeoutId);
   }, [isOpen, visibility]);
 
+  useModalShortcuts(onRequestClose);
+
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: visibility.get() }));
 
   return (
@@ -81,7 +85,7 @@ export function Overlay({
           onAccessibilityEscape={onRequestClose}
           style={styles.content}
         >
-          {children}
+          <FocusScope>{children}</FocusScope>
         </KeyboardAvoidingView>
         <ToastHost />
       </GestureHandlerRootView>

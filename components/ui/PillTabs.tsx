@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { formatNumber } from '@/constants/strings/common';
@@ -28,6 +29,7 @@ export function PillTabs<Value extends string>({ options, value, onChange }: Pro
   const selectedStyle = { backgroundColor: colors.accent, borderColor: colors.accent };
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.cardBorder };
   const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const viewportWidth = useRef(0);
   const pillCenters = useRef(new Map<Value, number>());
 
@@ -35,8 +37,11 @@ export function PillTabs<Value extends string>({ options, value, onChange }: Pro
   useEffect(() => {
     const pillCenter = pillCenters.current.get(value);
     if (pillCenter === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, pillCenter - viewportWidth.current / 2) });
-  }, [value]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, pillCenter - viewportWidth.current / 2),
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, value]);
 
   return (
     <ScrollView
@@ -87,8 +92,8 @@ export function PillTabs<Value extends string>({ options, value, onChange }: Pro
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
-  target: { paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  content: { paddingHorizontal: SCREEN_GUTTER - SPACING.xs, paddingVertical: SPACING.sm },
+  target: { padding: SPACING.xs, borderRadius: RADIUS.pill },
   pill: {
     minHeight: 40,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,9 +13,12 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Overlay } from './Overlay';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
+/** With less room above the keyboard, margins and a fixed footer would leave none for a field. */
+const MIN_HEIGHT_WITH_FIXED_FOOTER = 320;
 
 interface Props extends SheetHeaderProps {
   overlay: OverlayController;
@@ -42,7 +46,12 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCentered = useLayout().hasSidebar;
-  const sheetHeight = useSharedValue(useWindowDimensions().height);
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isCompact = isScrollable && windowHeight - keyboardHeight < MIN_HEIGHT_WITH_FIXED_FOOTER;
+  const margin = isCompact ? SPACING.xs : SPACING.xl;
+  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
+  const sheetHeight = useSharedValue(windowHeight);
   const visibility = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -75,15 +84,15 @@ export function Sheet({
       <View
         style={[
           styles.container,
-          isCentered && styles.centeredContainer,
-          { paddingTop: insets.top + SPACING.xl },
+          isCentered && { justifyContent: 'center', paddingBottom: bottomInset + margin },
+          { paddingTop: insets.top + margin },
         ]}
       >
         <Animated.View
           onLayout={({ nativeEvent }) => sheetHeight.set(nativeEvent.layout.height)}
           style={[
             styles.sheet,
-            isCentered ? styles.panel : { paddingBottom: insets.bottom },
+            isCentered ? styles.panel : { paddingBottom: bottomInset },
             {
               backgroundColor: colors.surface,
               borderColor: colors.cardBorder,
@@ -98,17 +107,14 @@ export function Sheet({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
+            <SheetScrollView isKeyboardVisible={keyboardHeight > 0} contentStyle={styles.content}>
               {children}
-            </ScrollView>
+              {isCompact && footer}
+            </SheetScrollView>
           ) : (
             children
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && !isCompact && <View style={styles.content}>{footer}</View>}
         </Animated.View>
       </View>
     </Overlay>
@@ -122,7 +128,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  centeredContainer: { justifyContent: 'center', paddingBottom: SPACING.xl },
   sheet: {
     flexShrink: 1,
     width: '100%',

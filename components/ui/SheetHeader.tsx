@@ -11,7 +11,7 @@ import { TextButton } from './TextButton';
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; isDestructive?: boolean; onPress(): void };
 }
 
 interface Props extends SheetHeaderProps {
@@ -35,7 +35,13 @@ export function SheetHeader({ title, subtitle, action, hasHandle, onClose }: Pro
             </AppText>
           )}
         </View>
-        {action && <TextButton {...action} />}
+        {action && (
+          <TextButton
+            label={action.label}
+            color={action.isDestructive ? colors.destructive : undefined}
+            onPress={action.onPress}
+          />
+        )}
         <IconButton
           icon="close"
           iconSize={ICON_SIZE.md}

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { RADIUS, SIDEBAR_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useFloatingBarOffset } from '@/hooks/useBottomBarInset';
 import { getTint, useTheme } from '@/hooks/useTheme';
@@ -16,11 +16,11 @@ import { Touchable } from './Touchable';
 
 export function Sidebar({ selectedRouteName, onSelect }: TabNavigationProps) {
   const { colors } = useTheme();
-  const marginTop = useSafeAreaInsets().top + SPACING.sm;
-  const marginBottom = useFloatingBarOffset();
+  const top = useSafeAreaInsets().top + SPACING.sm;
+  const bottom = useFloatingBarOffset();
 
   return (
-    <FloatingBar style={[styles.sidebar, { marginTop, marginBottom }]}>
+    <FloatingBar style={[styles.sidebar, { top, bottom }]}>
       <View style={styles.row}>
         <AppLogo />
         <AppText variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -60,7 +60,13 @@ export function Sidebar({ selectedRouteName, onSelect }: TabNavigationProps) {
 }
 
 const styles = StyleSheet.create({
-  sidebar: { width: 216, marginLeft: SPACING.sm, padding: SPACING.sm, gap: SPACING.md },
+  sidebar: {
+    position: 'absolute',
+    left: SPACING.sm,
+    width: SIDEBAR_WIDTH,
+    padding: SPACING.sm,
+    gap: SPACING.md,
+  },
   items: { gap: SPACING.xs },
   row: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useId, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,7 +9,9 @@ import {
 } from 'react-native';
 
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { FONT_FAMILY } from '@/constants/typography';
+import { FONT_FAMILY, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStores } from '@/hooks/useStores';
 import { getTint, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -38,12 +40,18 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldId = useId();
+  const { dispatchShortcut, handleFieldFocus, handleFieldBlur } = useStores().shortcuts.getState();
   const activeColor = error ? colors.destructive : colors.accent;
   const frameStyle = {
     backgroundColor: colors.surface,
     borderColor: isFocused || error ? activeColor : colors.fieldBorder,
     boxShadow: isFocused ? `0 0 0 3px ${getTint(activeColor)}` : undefined,
   };
+
+  useAnnouncement(error);
+  // A field that unmounts while it has the focus reports no blur.
+  useEffect(() => () => handleFieldBlur(fieldId), [fieldId, handleFieldBlur]);
 
   return (
     <View style={[styles.field, style]}>
@@ -61,13 +69,20 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           keyboardAppearance={colorScheme}
+          // Unlike typed text, a placeholder cannot scroll.
+          maxFontSizeMultiplier={inputProps.value ? MAX_FONT_SCALE : MAX_BAR_FONT_SCALE}
+          onKeyPress={({ nativeEvent }) =>
+            nativeEvent.key === 'Escape' && dispatchShortcut('escape')
+          }
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            handleFieldFocus(fieldId);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            handleFieldBlur(fieldId);
             onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

@@ -17,7 +17,7 @@ const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as con
 /** Renders the current toast. The root has one host, and so has each modal, which covers it. */
 export function ToastHost() {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + SPACING.md;
+  const { top, left, right } = useSafeAreaInsets();
   const hostId = useId();
   const { registerHost, runToastAction } = useStores().toast.getState();
   const toast = useAppStore('toast', (state) =>
@@ -28,7 +28,13 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, toast.action ? styles.interactive : styles.passive, { top }]}>
+    <View
+      style={[
+        styles.host,
+        toast.action ? styles.interactive : styles.passive,
+        { top, left, right },
+      ]}
+    >
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(DURATION_MS.row)}
@@ -57,7 +63,12 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER, alignItems: 'center' },
+  host: {
+    position: 'absolute',
+    paddingTop: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    alignItems: 'center',
+  },
   interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   toast: {

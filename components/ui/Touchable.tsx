@@ -1,54 +1,94 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION_MS, PRESS_OFFSET } from '@/constants/motion';
+
+import { PressRecorderContext } from './FocusScope';
+import { StateLayer } from './StateLayer';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'children' | 'onPressIn' | 'onPressOut' | 'onFocus' | 'onBlur'
 > {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a button that moves down and dims while it is pressed. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+/** The base of every control: a button that shows when it is pressed, hovered or focused. */
+export function Touchable({ style, disabled, onPress, children, ...otherProps }: TouchableProps) {
+  const viewRef = useRef<View>(null);
+  const { recordPress } = useContext(PressRecorderContext);
   const [isPressed, setIsPressed] = useState(false);
+  const [isHovered, setIsHovered] = useState(false);
+  const [hasFocusRing, setHasFocusRing] = useState(false);
   const isMotionReduced = useReducedMotion();
 
+  // Pressable reports no hover on iOS or Android. A gesture that never activates blocks no other.
+  const hoverGesture = useMemo(
+    () =>
+      Gesture.Hover()
+        .manualActivation(true)
+        .cancelsTouchesInView(false)
+        .runOnJS(true)
+        .onBegin(() => setIsHovered(true))
+        .onFinalize(() => setIsHovered(false)),
+    []
+  );
+
   return (
-    <AnimatedPressable
-      role="button"
-      {...pressableProps}
-      disabled={disabled}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      style={[
-        styles.control,
-        style,
-        isPressed && styles.pressed,
-        disabled && styles.disabled,
-        !isMotionReduced && {
-          transform: [{ translateY: isPressed ? PRESS_OFFSET : 0 }],
-          transitionProperty: 'transform',
-          transitionDuration: DURATION_MS.press,
-        },
-      ]}
-    />
+    <GestureDetector gesture={hoverGesture} touchAction="manipulation">
+      <AnimatedPressable
+        role="button"
+        {...otherProps}
+        ref={viewRef}
+        disabled={disabled}
+        onPress={(event) => {
+          recordPress(viewRef);
+          onPress?.(event);
+        }}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        // iOS draws its own focus ring.
+        onFocus={() => setHasFocusRing(Platform.OS === 'android')}
+        onBlur={() => setHasFocusRing(false)}
+        style={[
+          styles.control,
+          style,
+          isPressed && styles.pressed,
+          disabled && styles.disabled,
+          !isMotionReduced && {
+            transform: [{ translateY: isPressed ? PRESS_OFFSET : 0 }],
+            transitionProperty: 'transform',
+            transitionDuration: DURATION_MS.press,
+          },
+        ]}
+      >
+        {children}
+        {(isHovered || hasFocusRing) && !disabled && (
+          <StateLayer
+            hasFocusRing={hasFocusRing}
+            borderRadius={StyleSheet.flatten(style)?.borderRadius}
+          />
+        )}
+      </AnimatedPressable>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   control: { cursor: 'pointer' },
   pressed: { opacity: 0.75 },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: 0.35, cursor: 'auto' },
 });

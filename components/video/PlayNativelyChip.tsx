@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { videoStrings } from '@/constants/strings/video';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useStores } from '@/hooks/useStores';
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SPACING.md,
     bottom: SPACING.sm,
-    minHeight: 44,
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

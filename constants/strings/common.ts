@@ -24,6 +24,8 @@ export const commonStrings = {
   copy: 'Copy',
   delete: 'Delete',
   discard: 'Discard',
+  toastWithAction: (message: string, action: string) =>
+    `${message}. ${action} is at the top of the screen`,
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',

@@ -13,6 +13,7 @@ function describeLimit(limit: number, unit: string): string {
 
 export const conversionStrings = {
   convert: 'Convert',
+  repeatShortcut: 'Press the shortcut again to convert',
   saved: 'Saved to your library',
   updated: 'Updated in your library',
   failures: {

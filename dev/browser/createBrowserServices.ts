@@ -3,6 +3,7 @@ import { createFakeIncomingLinks } from '@/dev/fakes/createFakeIncomingLinks';
 import { createFakeCastService } from '@/dev/fakes/createFakeCastService';
 import { createFakeNetworkStatus } from '@/dev/fakes/createFakeNetworkStatus';
 import { createFakePdfPrinter } from '@/dev/fakes/createFakePdfPrinter';
+import { createFakeScreenReader } from '@/dev/fakes/createFakeScreenReader';
 import { createFakeSummarizer } from '@/dev/fakes/createFakeSummarizer';
 import { createFakeSyncDirectory } from '@/dev/fakes/createFakeSyncDirectory';
 import { createFakeWebsiteData } from '@/dev/fakes/createFakeWebsiteData';
@@ -19,11 +20,13 @@ import { createElementVideo } from './createElementVideo';
 import { createFrameWebView } from './createFrameWebView';
 import { createPreviewSearchIndex } from './createPreviewSearchIndex';
 import { downloadShareSheet } from './downloadShareSheet';
+import { simulateFontScale } from './simulateFontScale';
 import { convertToLocalUrl } from './siteUrls';
 
 /** Returns the browser preview's services. docs/testing.md lists the query parameters. */
 export async function createBrowserServices(): Promise<Services> {
   const parameters = new URLSearchParams(location.search);
+  if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
 
   const networkStatus = createFakeNetworkStatus(!parameters.has('offline'));
   addEventListener('online', () => networkStatus.setOnline(true));
@@ -49,6 +52,7 @@ export async function createBrowserServices(): Promise<Services> {
     incomingLinks: createFakeIncomingLinks(parameters.get('sharedText')),
     networkStatus,
     pdfPrinter: createFakePdfPrinter(parameters.get('printer')),
+    screenReader: createFakeScreenReader(parameters.has('screenReader')),
     searchIndex: createPreviewSearchIndex(parameters.get('searchIndex')),
     shareSheet: downloadShareSheet,
     summarizer: createFakeSummarizer(parameters.get('summarizer')),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { createFakeAppWindow } from '@/dev/fakes/createFakeAppWindow';
 import { createFakeCastService } from '@/dev/fakes/createFakeCastService';
 import { createFakeCoreServices } from '@/dev/fakes/createFakeCoreServices';
+import { createFakeScreenReader } from '@/dev/fakes/createFakeScreenReader';
 import { StoresContext } from '@/hooks/useStores';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createStores } from '@/store/createStores';
@@ -18,6 +19,7 @@ export function createTestServices() {
     ...createFakeWebView(),
     appWindow: createFakeAppWindow(),
     castService: createFakeCastService(),
+    screenReader: createFakeScreenReader(),
   };
 }
 

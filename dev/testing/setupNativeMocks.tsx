@@ -4,6 +4,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );
 
+jest.mock('expo-key-event', () => jest.requireActual('./fakeKeyEvents'));
+
 // expo-router's testing library installs this mock, which lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),

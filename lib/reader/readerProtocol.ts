@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { passageAnchorSchema, type PassageAnchor } from '@/lib/records/note';
+import { shortcutMessageSchema } from '@/lib/shortcuts/shortcutProtocol';
 
 export interface Highlight {
   noteId: string;
@@ -26,6 +27,7 @@ export type ReaderCommand =
   | { type: 'scrollToHighlight'; noteId: string }
   | { type: 'setSummaries'; summaries: { id: string; text: string }[] }
   | { type: 'clearSelection' }
+  | { type: 'closeFootnote' }
   | { type: 'find'; query: string }
   | { type: 'stepMatch'; step: 1 | -1 };
 
@@ -37,6 +39,7 @@ export const readerEventSchema = v.variant('type', [
   v.object({ type: v.literal('ready'), headings: v.array(headingSchema) }),
   v.object({ type: v.literal('position'), textOffset: v.number(), progress: v.number() }),
   v.object({ type: v.literal('controlsVisibility'), isVisible: v.boolean() }),
+  v.object({ type: v.literal('footnoteVisibility'), isVisible: v.boolean() }),
   v.object({ type: v.literal('imageRequest'), url: v.string() }),
   v.object({ type: v.literal('imagePress'), url: v.string(), alt: v.string() }),
   v.object({ type: v.literal('linkPress'), url: v.string() }),
@@ -45,6 +48,7 @@ export const readerEventSchema = v.variant('type', [
   v.object({ type: v.literal('highlightNotFound') }),
   v.object({ type: v.literal('summaryPress'), summaryId: v.string() }),
   v.object({ type: v.literal('findResult'), matchCount: v.number(), matchIndex: v.number() }),
+  shortcutMessageSchema,
 ]);
 export type ReaderEvent = v.InferOutput<typeof readerEventSchema>;
 

@@ -1,4 +1,5 @@
 import type { LivePageScriptOptions } from '@/lib/webView/livePageProtocol';
+import { forwardShortcuts } from '@/page-scripts/forwardShortcuts';
 import { reportDocument } from '@/page-scripts/livePage/reportDocument';
 import { suppressInterruptions } from '@/page-scripts/livePage/suppressInterruptions';
 import { observeVideos } from '@/page-scripts/video/observeVideos';
@@ -14,6 +15,7 @@ export function main({ isBackground }: LivePageScriptOptions): void {
   // The bridge exists only in the main frame.
   const isMainFrame = window.ReactNativeWebView !== undefined;
   if (isMainFrame) reportDocument();
+  if (isMainFrame && !isBackground) forwardShortcuts();
   // A subframe that can see its own element is same-origin, and its parent observes it.
   if (!isBackground && (isMainFrame || !window.frameElement)) observeVideos();
 }

@@ -1,4 +1,5 @@
 import type { ReaderCommand, ReaderScriptOptions } from '@/lib/reader/readerProtocol';
+import { forwardShortcuts } from '@/page-scripts/forwardShortcuts';
 import { trackControlsVisibility } from '@/page-scripts/reader/controlsVisibility';
 import { createFindController } from '@/page-scripts/reader/find';
 import { closeFootnote } from '@/page-scripts/reader/footnotes';
@@ -27,10 +28,11 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
   const highlights = createHighlightController(index, scrollAnchor);
   const toggleControls = trackControlsVisibility();
   trackSelection(index);
+  forwardShortcuts();
 
   function handleClick(event: MouseEvent) {
     const target = event.target as Element;
-    const link = target.closest('a[href]');
+    const link = target.closest<HTMLElement>('a[href]');
     const hadOpenFootnote = closeFootnote();
     const noteId = target.closest<HTMLElement>(`.${HIGHLIGHT_CLASS}`)?.dataset.key;
     // A mouse drag that selects text also ends in a click.
@@ -42,6 +44,14 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
     } else if (link) followLink(link);
     else if (isPlainTap && noteId) postEvent({ type: 'highlightPress', noteId });
     else if (isPlainTap) toggleControls();
+  }
+
+  function handleKeyDown(event: KeyboardEvent) {
+    const target = event.target as HTMLElement;
+    const isActivationKey = event.key === 'Enter' || event.key === ' ';
+    if (!isActivationKey || !target.matches(`mark.${HIGHLIGHT_CLASS}, img`)) return;
+    event.preventDefault();
+    target.click();
   }
 
   function runCommand(command: ReaderCommand) {
@@ -66,6 +76,8 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
         return showSummaries(article, command.summaries);
       case 'clearSelection':
         return getSelection()?.removeAllRanges();
+      case 'closeFootnote':
+        return closeFootnote();
       case 'find':
         return find.findText(command.query);
       case 'stepMatch':
@@ -76,6 +88,7 @@ function startReader({ articleUrl, initialTextOffset }: ReaderScriptOptions) {
   // iOS sends clicks on plain text only when an element below the body listens for them.
   article.addEventListener('click', () => {});
   document.addEventListener('click', handleClick);
+  article.addEventListener('keydown', handleKeyDown);
   // The web view dispatches messages on the window on iOS, and on the document on Android.
   addEventListener('message', (event) => runCommand(JSON.parse(event.data)), { capture: true });
 

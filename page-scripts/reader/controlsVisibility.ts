@@ -21,6 +21,13 @@ export function trackControlsVisibility(): () => void {
     addEventListener(eventType, () => (isUserScrolling = true), { passive: true });
   }
 
+  // Tab can move the focus on to the controls.
+  addEventListener('keydown', ({ key }) => {
+    if (key !== 'Tab') return;
+    isUserScrolling = false;
+    setVisibility(true);
+  });
+
   addEventListener('scroll', () => {
     const distanceToEnd = document.documentElement.scrollHeight - innerHeight - scrollY;
     const isNearEdge = Math.min(scrollY, distanceToEnd) < READER_HEADER_HEIGHT;

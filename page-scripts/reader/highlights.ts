@@ -1,3 +1,4 @@
+import { notebookStrings } from '@/constants/strings/notebook';
 import { findPassageRange } from '@/lib/notebook/findPassageRange';
 import type { Highlight } from '@/lib/reader/readerProtocol';
 
@@ -9,6 +10,18 @@ import type { TextIndex } from './TextIndex';
 export const HIGHLIGHT_CLASS = 'highlight';
 
 const getRangeLength = (range: MarkedRange) => range.endOffset - range.startOffset;
+
+/** Makes the first mark of each passage a button, for keyboards and screen readers. */
+function addButtonRoles(article: Element) {
+  const seenKeys = new Set<string | undefined>();
+  for (const mark of article.querySelectorAll<HTMLElement>(`mark.${HIGHLIGHT_CLASS}`)) {
+    if (seenKeys.has(mark.dataset.key)) continue;
+    seenKeys.add(mark.dataset.key);
+    mark.tabIndex = 0;
+    mark.setAttribute('role', 'button');
+    mark.setAttribute('aria-description', notebookStrings.editHint);
+  }
+}
 
 export function createHighlightController(index: TextIndex, scrollAnchor: ScrollAnchor) {
   let ranges: MarkedRange[] = [];
@@ -22,6 +35,7 @@ export function createHighlightController(index: TextIndex, scrollAnchor: Scroll
       // Shortest first, so that a passage inside a longer one can still be tapped.
       ranges.sort((left, right) => getRangeLength(left) - getRangeLength(right));
       replaceMarks(index, HIGHLIGHT_CLASS, ranges);
+      addButtonRoles(index.root);
     },
 
     scrollToHighlight(noteId: string) {

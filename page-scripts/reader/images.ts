@@ -15,7 +15,9 @@ function createFailureElement(alt: string, message: string): HTMLElement {
 }
 
 function classifyImage(image: HTMLImageElement) {
-  if (image.width >= MIN_LARGE_IMAGE_WIDTH) image.classList.add(LARGE_IMAGE_CLASS);
+  if (image.width < MIN_LARGE_IMAGE_WIDTH) return;
+  image.classList.add(LARGE_IMAGE_CLASS);
+  image.tabIndex = 0;
 }
 
 /** Asks the app for each image as it nears the viewport. The document itself has no network. */

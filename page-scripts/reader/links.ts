@@ -17,7 +17,7 @@ export function createLinkHandler(
   index: TextIndex,
   scrollAnchor: ScrollAnchor
 ) {
-  return (link: Element) => {
+  return (link: HTMLElement) => {
     const url = new URL(link.getAttribute('href') ?? '', articleUrl);
     if (normalizeUrl(url.href) !== normalizeUrl(articleUrl)) {
       return postEvent({ type: 'linkPress', url: url.href });

@@ -8,6 +8,7 @@ import type { Services } from '@/services/Services';
 import { createAppleSummarizer } from './createAppleSummarizer';
 import { createExpoFileSystem } from './createExpoFileSystem';
 import { createExpoSearchIndex } from './createExpoSearchIndex';
+import { createNativeScreenReader } from './createNativeScreenReader';
 import { createNativeWebsiteData } from './createNativeWebsiteData';
 import { createIncomingLinks } from './createIncomingLinks';
 import { createNetInfoStatus } from './createNetInfoStatus';
@@ -33,6 +34,7 @@ export function createNativeServices(): Services {
     keyValueStorage: AsyncStorage,
     networkStatus: createNetInfoStatus(),
     pdfPrinter: expoPdfPrinter,
+    screenReader: createNativeScreenReader(),
     searchIndex: createExpoSearchIndex(Paths.cache),
     shareSheet: expoShareSheet,
     summarizer: createAppleSummarizer(),

@@ -1,10 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
-import { commonStrings } from '@/constants/strings/common';
+import { NameSheet } from '@/components/ui/NameSheet';
 import { libraryStrings } from '@/constants/strings/library';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useStores } from '@/hooks/useStores';
@@ -24,53 +18,23 @@ interface Props {
 export function FolderNameSheet({ folder, submitLabel, onSaved, onClose }: Props) {
   const { createFolder, renameFolder } = useStores().folderEditor.getState();
   const overlay = useOverlay(onClose);
-  const [name, setName] = useState(folder?.name ?? '');
-  const [nameError, setNameError] = useState<string>();
-  const [isSaving, setIsSaving] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const hasUnsavedName = name.trim() !== '' && name !== folder?.name;
 
-  async function submitName() {
-    if (isSaving) return;
-    setIsSaving(true);
+  async function saveName(name: string) {
     const result = await (folder ? renameFolder(folder.id, name) : createFolder(name));
     const savedFolder = result.folder;
-    if (savedFolder) return overlay.closeThen(() => onSaved?.(savedFolder));
-    setNameError(result.nameError);
-    setIsSaving(false);
+    if (savedFolder) overlay.closeThen(() => onSaved?.(savedFolder));
+    return result.nameError;
   }
 
   return (
-    <Sheet
+    <NameSheet
       overlay={overlay}
       title={folder ? strings.renameTitle : strings.create}
-      onRequestClose={hasUnsavedName ? () => setIsConfirmingDiscard(true) : overlay.close}
-    >
-      <TextField
-        autoFocus
-        label={strings.nameField}
-        icon="folder-outline"
-        enterKeyHint="done"
-        submitBehavior="submit"
-        value={name}
-        error={nameError}
-        onChangeText={(text) => {
-          setName(text);
-          setNameError(undefined);
-        }}
-        onSubmitEditing={submitName}
-      />
-      <Button label={submitLabel} onPress={submitName} />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          {...strings.discardName}
-          icon="folder-outline"
-          confirmLabel={commonStrings.discard}
-          isDestructive
-          onConfirm={overlay.close}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+      field={{ label: strings.nameField, icon: 'folder-outline' }}
+      initialName={folder?.name ?? ''}
+      submitLabel={submitLabel}
+      discardDialog={strings.discardName}
+      onSubmit={saveName}
+    />
   );
 }

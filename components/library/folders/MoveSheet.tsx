@@ -43,7 +43,7 @@ export function MoveSheet({ articles, onSelectFolder, onCreateFolder, onClose }:
         />
       }
     >
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={libraryStrings.folders.title}>
         {destinations.map(({ id, name }) => (
           <MenuRow
             key={id ?? 'unfiled'}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { SearchField } from '@/components/ui/SearchField';
+import { ListSearchField } from '@/components/ui/ListSearchField';
 import { CARD_GAP, SCREEN_GUTTER } from '@/constants/layout';
 import { MAX_SEARCH_QUERY_LENGTH } from '@/constants/limits';
 import { libraryStrings } from '@/constants/strings/library';
@@ -11,7 +11,7 @@ export function ArticleSearchField() {
   const query = useAppStore('articleSearch', (state) => state.query);
   const setQuery = useAppStore('articleSearch', (state) => state.setQuery);
   return (
-    <SearchField
+    <ListSearchField
       label={libraryStrings.search.field}
       maxLength={MAX_SEARCH_QUERY_LENGTH}
       value={query}

@@ -6,6 +6,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { CARD_GAP, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { commonStrings } from '@/constants/strings/common';
 import { libraryStrings } from '@/constants/strings/library';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -14,13 +15,14 @@ const strings = libraryStrings.search;
 /** Shows the progress or the failure of an index update, and otherwise nothing. */
 export function IndexStatus() {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { progress, hasFailed, retryUpdate } = useAppStore('searchIndex', (state) => state);
 
   if (progress) {
     const { indexedCount, totalCount } = progress;
     return (
       <View style={[styles.status, styles.progress]}>
-        <View style={styles.row}>
+        <View style={!hasLargeText && styles.row}>
           <AppText variant="caption" style={styles.message}>
             {strings.indexing}
           </AppText>
@@ -36,7 +38,7 @@ export function IndexStatus() {
     <View
       style={[
         styles.status,
-        styles.row,
+        !hasLargeText && styles.row,
         styles.failure,
         { backgroundColor: colors.warningSurface },
       ]}
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
   progress: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   failure: { padding: SPACING.xs, paddingLeft: SPACING.md, borderRadius: RADIUS.field },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { TEXT_STYLES } from '@/constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useStores } from '@/hooks/useStores';
 import type { Article } from '@/lib/records/article';
 import { findTermRanges } from '@/lib/search/findTermRanges';
@@ -15,8 +15,9 @@ export function SearchExcerpt({ article, query }: { article: Article; query: str
   const { id, byline } = article;
   const { readExcerpt } = useStores().articleSearch.getState();
   const [excerpt, setExcerpt] = useState<{ articleId: string; text: string } | null>(null);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // Reserved from the start, so that rows do not move when their excerpts arrive.
-  const minHeight = LINE_COUNT * TEXT_STYLES.caption.lineHeight * useWindowDimensions().fontScale;
+  const minHeight = LINE_COUNT * TEXT_STYLES.caption.lineHeight * fontScale;
 
   useEffect(() => {
     let isCurrent = true;

@@ -246,6 +246,16 @@ it('fades the controls in landscape until a tap', async () => {
   expect(screen.getByTestId('fading-controls')).toHaveStyle({ opacity: 1 });
 });
 
+it('never fades the controls for a screen reader', async () => {
+  act(() => app.services.screenReader.setEnabled(true));
+  await startPlayback();
+  setWindowSize(844, 390);
+
+  await advanceTime(CONTROLS_HIDE_DELAY_MS);
+
+  expect(screen.getByTestId('fading-controls')).toHaveStyle({ opacity: 1 });
+});
+
 it('shows the faded controls again after a jump', async () => {
   await startPlayback();
   setWindowSize(844, 390);

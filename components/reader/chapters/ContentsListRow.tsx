@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { readerStrings } from '@/constants/strings/reader';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppStore, useStores } from '@/hooks/useStores';
 import { getTint, useTheme } from '@/hooks/useTheme';
 import type { ContentsRow } from '@/lib/reader/listContentsRows';
@@ -37,11 +38,13 @@ export function ContentsListRow({ row, onPress }: { row: ContentsRow; onPress():
         isCurrent && { backgroundColor: getTint(colors.accent) },
       ]}
     >
-      <AppText variant={isCurrent ? 'rowTitle' : 'body'} numberOfLines={2} style={styles.title}>
+      <AppText variant={isCurrent ? 'rowTitle' : 'body'} numberOfLines={3} style={styles.title}>
         {row.title}
       </AppText>
       {(isCurrent || isSaved) && (
-        <AppText variant="caption">{isCurrent ? strings.current : strings.saved}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {isCurrent ? strings.current : strings.saved}
+        </AppText>
       )}
       {isSaved && <Icon name="checkmark-circle" size={ICON_SIZE.sm} color={colors.library} />}
     </Touchable>
