@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 
 if (Platform.OS === 'web') {
+  require('./browser/preserveCoveredScreenLayout').preserveCoveredScreenLayout();
   require('./browser/createBrowserServices').createBrowserServices().then(registerApp);
 } else {
   registerApp(require('./createPhoneServices').createPhoneServices());
