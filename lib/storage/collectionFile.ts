@@ -54,9 +54,19 @@ export function createCollectionFile<T extends LiveRecord>(
     return { status: records.length === envelope.records.length ? 'valid' : 'corrupt', records };
   }
 
+  async function readSnapshot(filePath: string): Promise<CollectionSnapshot<T>> {
+    try {
+      return parseSnapshot(await fileSystem.readText(filePath));
+    } catch {
+      // iOS rejects a file that is cut inside a character. If its bytes can be read, it is corrupt.
+      await fileSystem.readBytes(filePath);
+      return parseSnapshot(await fileSystem.readText(filePath).catch(() => ''));
+    }
+  }
+
   async function readBackup(): Promise<CollectionSnapshot<T>> {
     if (!(await fileSystem.hasFile(backupPath))) return { status: 'valid', records: [] };
-    return parseSnapshot(await fileSystem.readText(backupPath));
+    return readSnapshot(backupPath);
   }
 
   /** Writes `records` to a temporary file, moves the current file to `archivePath`, renames. */
@@ -83,7 +93,7 @@ export function createCollectionFile<T extends LiveRecord>(
     async readRecords() {
       // The file is missing on a fresh install, and after a kill between the two renames.
       if (!(await fileSystem.hasFile(path))) return readBackup();
-      const snapshot = parseSnapshot(await fileSystem.readText(path));
+      const snapshot = await readSnapshot(path);
       return snapshot.status === 'corrupt' ? repairFile(snapshot.records) : snapshot;
     },
 

@@ -119,14 +119,27 @@ it('never overwrites a file of a newer version', async () => {
 it('never overwrites a file that it could not read', async () => {
   const { stores, services } = await launchStores();
   const article = await saveTestArticle(stores);
-  const failingRead = jest
-    .spyOn(services.documentFiles, 'readText')
-    .mockRejectedValue(new Error('EIO'));
+  const failingReads = (['readText', 'readBytes'] as const).map((method) =>
+    jest.spyOn(services.documentFiles, method).mockRejectedValue(new Error('EIO'))
+  );
 
   await createStores(services)
     .library.getState()
     .saveArticle(await createTestContent({ url: 'https://example.org/2' }));
 
-  failingRead.mockRestore();
+  for (const failingRead of failingReads) failingRead.mockRestore();
   expect((await launchStores(services)).stores.articles.getState().records).toEqual([article]);
+});
+
+it('loads the backup when the collection file is not valid UTF-8', async () => {
+  const { stores, services } = await launchStores();
+  const article = await saveTestArticle(stores);
+  await saveTestArticle(stores, { url: 'https://example.org/2' });
+  const { readText } = services.documentFiles;
+  services.documentFiles.readText = (path) =>
+    path === ARTICLES_PATH ? Promise.reject(new Error('Invalid UTF-8')) : readText(path);
+
+  const { articles } = (await launchStores(services)).stores;
+
+  expect(articles.getState().records).toEqual([article]);
 });

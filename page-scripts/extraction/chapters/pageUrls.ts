@@ -22,7 +22,7 @@ export function getPageKey(url: URL): string {
 }
 
 /** Returns the page number that `url` states, as in `?page=3` and `/page/3`. */
-export function parsePageNumber(url: URL): number | null {
+function parsePageNumber(url: URL): number | null {
   const match = PAGE_NUMBER.exec(url.pathname + url.search);
   return match ? Number(match[1]) : null;
 }
