@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import type { ShortcutHandlers } from '@/hooks/useShortcuts';
 import { useStores } from '@/hooks/useStores';
 import { shortcutMessageSchema } from '@/lib/shortcuts/shortcutProtocol';
+import { isShowingDocument } from '@/store/PageState';
 import type { PageStore } from '@/store/pageStore';
 
 /** For a handler that interrupts the user, so that a page cannot run it in a loop. */
@@ -26,7 +27,8 @@ export function usePageShortcuts(
 
   const handleMessage = useEffectEvent((message: unknown) => {
     const handler = v.is(shortcutMessageSchema, message) && handlers[message.shortcut];
-    if (!handler) return;
+    // A page that the user is leaving must not interrupt the next load.
+    if (!handler || !isShowingDocument(pageStore.getState())) return;
     const { focusedFieldId, modalListeners } = shortcuts.getState();
     const canHaveFocus = screen.isFocused() && !focusedFieldId && modalListeners.length === 0;
     if (canHaveFocus && Date.now() >= cooldownEndMs.current) handler();

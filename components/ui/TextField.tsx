@@ -69,8 +69,10 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           keyboardAppearance={colorScheme}
-          // Unlike typed text, a placeholder cannot scroll.
-          maxFontSizeMultiplier={inputProps.value ? MAX_FONT_SCALE : MAX_BAR_FONT_SCALE}
+          // Unlike typed text, a one-line placeholder cannot scroll.
+          maxFontSizeMultiplier={
+            inputProps.value || inputProps.multiline ? MAX_FONT_SCALE : MAX_BAR_FONT_SCALE
+          }
           onKeyPress={({ nativeEvent }) =>
             nativeEvent.key === 'Escape' && dispatchShortcut('escape')
           }

@@ -101,6 +101,16 @@ describe('a shortcut that a website reports', () => {
     expect(screen.getByLabelText('Address')).toBeOnTheScreen();
   });
 
+  it('cannot interrupt the load of a typed address', async () => {
+    await pressCommandKey('KeyL');
+    fireEvent.changeText(screen.getByLabelText('Address'), 'other.example');
+    fireEvent(screen.getByLabelText('Address'), 'submitEditing');
+
+    await emitPageShortcut('back');
+
+    expect(getLiveWebView(app).goBack).not.toHaveBeenCalled();
+  });
+
   it('cannot keep reopening the address editor', async () => {
     await emitPageShortcut('address');
     await pressControl('Cancel');
