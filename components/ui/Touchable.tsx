@@ -1,4 +1,4 @@
-import { useContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -8,7 +8,6 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION_MS, PRESS_OFFSET } from '@/constants/motion';
@@ -31,59 +30,44 @@ export function Touchable({ style, disabled, onPress, children, ...otherProps }:
   const viewRef = useRef<View>(null);
   const { recordPress } = useContext(PressRecorderContext);
   const [isPressed, setIsPressed] = useState(false);
-  const [isHovered, setIsHovered] = useState(false);
   const [hasFocusRing, setHasFocusRing] = useState(false);
   const isMotionReduced = useReducedMotion();
 
-  // Pressable reports no hover on iOS or Android. A gesture that never activates blocks no other.
-  const hoverGesture = useMemo(
-    () =>
-      Gesture.Hover()
-        .manualActivation(true)
-        .cancelsTouchesInView(false)
-        .runOnJS(true)
-        .onBegin(() => setIsHovered(true))
-        .onFinalize(() => setIsHovered(false)),
-    []
-  );
-
   return (
-    <GestureDetector gesture={hoverGesture} touchAction="manipulation">
-      <AnimatedPressable
-        role="button"
-        {...otherProps}
-        ref={viewRef}
-        disabled={disabled}
-        onPress={(event) => {
-          recordPress(viewRef);
-          onPress?.(event);
-        }}
-        onPressIn={() => setIsPressed(true)}
-        onPressOut={() => setIsPressed(false)}
-        // iOS draws its own focus ring.
-        onFocus={() => setHasFocusRing(Platform.OS === 'android')}
-        onBlur={() => setHasFocusRing(false)}
-        style={[
-          styles.control,
-          style,
-          isPressed && styles.pressed,
-          disabled && styles.disabled,
-          !isMotionReduced && {
-            transform: [{ translateY: isPressed ? PRESS_OFFSET : 0 }],
-            transitionProperty: 'transform',
-            transitionDuration: DURATION_MS.press,
-          },
-        ]}
-      >
-        {children}
-        {(isHovered || hasFocusRing) && !disabled && (
-          <StateLayer
-            hasFocusRing={hasFocusRing}
-            borderRadius={StyleSheet.flatten(style)?.borderRadius}
-          />
-        )}
-      </AnimatedPressable>
-    </GestureDetector>
+    <AnimatedPressable
+      role="button"
+      {...otherProps}
+      ref={viewRef}
+      disabled={disabled}
+      onPress={(event) => {
+        recordPress(viewRef);
+        onPress?.(event);
+      }}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      // iOS draws its own focus ring.
+      onFocus={() => setHasFocusRing(Platform.OS === 'android')}
+      onBlur={() => setHasFocusRing(false)}
+      style={[
+        styles.control,
+        style,
+        isPressed && styles.pressed,
+        disabled && styles.disabled,
+        !isMotionReduced && {
+          transform: [{ translateY: isPressed ? PRESS_OFFSET : 0 }],
+          transitionProperty: 'transform',
+          transitionDuration: DURATION_MS.press,
+        },
+      ]}
+    >
+      {children}
+      {!disabled && (
+        <StateLayer
+          hasFocusRing={hasFocusRing}
+          borderRadius={StyleSheet.flatten(style)?.borderRadius}
+        />
+      )}
+    </AnimatedPressable>
   );
 }
 
