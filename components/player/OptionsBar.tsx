@@ -80,7 +80,9 @@ export function OptionsBar({ playerStore, stream, onOpenMenu, onTogglePictureInP
       <OptionButton
         role="switch"
         icon={playsInBackground ? 'headset' : 'headset-outline'}
-        caption={videoStrings.backgroundAudioShort}
+        caption={
+          hasFullCaptions ? videoStrings.backgroundAudioCaption : videoStrings.backgroundAudioShort
+        }
         aria-label={videoStrings.backgroundAudio}
         aria-checked={playsInBackground}
         isHighlighted={playsInBackground}

@@ -43,6 +43,7 @@ export const videoStrings = {
   cast: 'Cast',
   castFailed: "Casting isn't available on this device.",
   backgroundAudio: 'Background audio',
-  backgroundAudioShort: 'Background',
+  backgroundAudioCaption: 'Background',
+  backgroundAudioShort: 'Audio',
   incognitoTitle: 'Video',
 } as const;
