@@ -34,7 +34,10 @@ export function LibraryScreen() {
 
   return (
     <View style={styles.panes}>
-      <View style={[isSplit ? styles.listPane : styles.fill, isListHidden && styles.hidden]}>
+      <View
+        aria-hidden={isListHidden}
+        style={[isSplit ? styles.listPane : styles.fill, isListHidden && styles.hidden]}
+      >
         <LibraryListPane openArticleId={openArticle?.articleId} onOpenArticle={showArticle} />
       </View>
       {(isSplit || isListHidden) && (
@@ -45,8 +48,15 @@ export function LibraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   fill: { flex: 1 },
   listPane: { width: LIST_PANE_WIDTH },
-  hidden: { display: 'none' },
+  // Under `display: 'none'` FlashList measures every row as empty, and so renders all of them.
+  hidden: {
+    position: 'absolute',
+    width: LIST_PANE_WIDTH,
+    height: '100%',
+    right: '100%',
+    opacity: 0,
+  },
 });
