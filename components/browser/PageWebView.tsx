@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { DeferredOverlay } from '@/components/ui/DeferredOverlay';
 import { browserStrings } from '@/constants/strings/browser';
 import { useStores } from '@/hooks/useStores';
 import { classifyNavigation } from '@/lib/address/classifyNavigation';
@@ -67,7 +68,11 @@ export function PageWebView({ pageStore, profileName, isBackground }: Props) {
           if (isVisible) toast.getState().showError(browserStrings.noDownloads);
         }}
       />
-      {externalLink && <ExternalLinkDialog {...externalLink} onClose={closePrompt} />}
+      {externalLink && (
+        <DeferredOverlay>
+          <ExternalLinkDialog {...externalLink} onClose={closePrompt} />
+        </DeferredOverlay>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
+import { DeferredOverlay } from '@/components/ui/DeferredOverlay';
 import { getSiteTitle } from '@/lib/records/site';
 import type { PageStore } from '@/store/pageStore';
 import type { PageVideoStore } from '@/store/video/pageVideoStore';
@@ -20,13 +21,15 @@ export function ResumePrompt({ pageStore, videoStore }: Props) {
 
   if (!resumeOffer || !isFocused) return null;
   return (
-    <ResumeDialog
-      key={resumeOffer.videoKey}
-      title={title}
-      position={resumeOffer}
-      onResume={resumeVideo}
-      onRestart={restartVideo}
-      onDismiss={dismissOffer}
-    />
+    <DeferredOverlay>
+      <ResumeDialog
+        key={resumeOffer.videoKey}
+        title={title}
+        position={resumeOffer}
+        onResume={resumeVideo}
+        onRestart={restartVideo}
+        onDismiss={dismissOffer}
+      />
+    </DeferredOverlay>
   );
 }

@@ -223,3 +223,13 @@ if (Platform.OS === 'ios') {
     expect(getLiveWebView(app).goBack).toHaveBeenCalledTimes(1);
   });
 }
+
+it("holds back a page's prompt until the open sheet has closed", async () => {
+  await pressControl('Page options');
+  await requestNavigation(MAIL_URL);
+  expect(screen.queryByText('Open in another app?')).toBeNull();
+
+  await pressControl('Dismiss');
+
+  expect(screen.getByText('Open in another app?')).toBeOnTheScreen();
+});
