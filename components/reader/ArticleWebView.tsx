@@ -15,6 +15,9 @@ import { parseJson } from '@/lib/text/parseJson';
 import { useServices } from '@/services/ServicesContext';
 import type { ArticleViewStore } from '@/store/articleViewStore';
 
+/** The library warns when this prop's identity changes. */
+const DATA_DETECTOR_TYPES: ['none'] = ['none'];
+
 interface Props {
   content: ArticleContent;
   viewStore: ArticleViewStore;
@@ -72,7 +75,7 @@ export const ArticleWebView = memo(function ArticleWebView({
       onRenderProcessGone={recreateWebView}
       // A link preview would load the linked page, in the Standard data store.
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       decelerationRate={0.998}
       // The system's text size is already part of `style`.
       textZoom={100}

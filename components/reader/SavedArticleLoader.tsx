@@ -21,7 +21,8 @@ export function SavedArticleLoader({ articleId, onLoad, onConvertAgain }: Props)
     void readArticleContent(articleId).then((content) =>
       content ? onLoad(content) : setIsMissing(true)
     );
-  }, [articleId, onLoad, readArticleContent]);
+    // `url` returns when a deletion is undone, and the article is then read again.
+  }, [articleId, onLoad, readArticleContent, url]);
 
   // Reading one file is too quick for a spinner, which would only flash.
   if (!isMissing) return null;

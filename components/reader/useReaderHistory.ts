@@ -52,6 +52,14 @@ export function useReaderHistory(initialTarget: ReaderTarget, onClose: () => voi
 
     openChapter(url) {
       const nextTarget = resolveTarget(url);
+      const previousTarget = previousTargets.at(-1);
+      if (
+        nextTarget.kind === 'saved' &&
+        previousTarget?.kind === 'saved' &&
+        nextTarget.articleId === previousTarget.articleId
+      ) {
+        return showTargets(previousTargets);
+      }
       // The first preview of a run is pushed, so that Discard has an article to return to.
       if (nextTarget.kind === 'link' && target.kind !== 'link') pushTarget(nextTarget);
       else replaceTarget(nextTarget);

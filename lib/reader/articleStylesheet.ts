@@ -21,6 +21,8 @@ header p, figcaption, caption {
 p, ul, ol, dl, details { margin: 0 0 1em; }
 article :is(h1, h2, h3, h4, h5, h6) { margin: 1.6em 0 0.5em; font-size: 1em; line-height: 1.25; break-after: avoid; }
 article :is(h1, h2) { font-size: 1.3em; }
+/* A heading directly under the title is usually its subtitle. */
+article > h2:first-child { margin-top: 0; font-size: 1.1em; line-height: 1.35; }
 article h3 { font-size: 1.12em; }
 article :is(h1, h2, h3, h4, h5, h6) a { color: inherit; text-decoration: none; }
 a[href] { color: var(--link-color); text-decoration-thickness: 1px; text-underline-offset: 0.15em; }

@@ -11,7 +11,12 @@ import {
   getReaderWebView,
 } from '@/dev/testing/appActions';
 import { readAllFiles } from '@/dev/testing/fileSystemFaults';
-import { createExtractedArticle, saveTestArticle, STORY_TITLE } from '@/dev/testing/fixtures';
+import {
+  createExtractedArticle,
+  saveTestArticle,
+  STORY_TITLE,
+  STORY_URL,
+} from '@/dev/testing/fixtures';
 import { advanceTime, pressControl, renderApp, type TestApp } from '@/dev/testing/renderApp';
 import { RETRY_DELAY_MS } from '@/store/convertWhenLoaded';
 
@@ -53,6 +58,21 @@ it('returns to the previous article on Discard', async () => {
   await pressControl('Discard');
 
   expect(getReaderHtml(app)).toContain(STORY_TITLE);
+});
+
+it('does not list an article twice in its history after Previous from a preview', async () => {
+  await pressLink();
+  await finishPageLoad(app, LINK_URL);
+  await answerExtraction(app, {
+    article: createExtractedArticle({
+      chapterLinks: [{ title: 'Back', url: STORY_URL, relation: 'previous' }],
+    }),
+  });
+  await pressControl('Previous');
+
+  await pressControl('Back');
+
+  expect(screen).toHavePathname('/browser');
 });
 
 it('keeps the same document on screen after Save', async () => {
