@@ -27,7 +27,7 @@ export function SyncCard() {
   function getSubtitle() {
     if (isEnabled && isSyncing) return strings.inProgress;
     if (isEnabled && lastSyncedAt)
-      return strings.finished(`${formatDay(lastSyncedAt)}, ${format(lastSyncedAt, 'HH:mm')}`);
+      return strings.finished(`${formatDay(lastSyncedAt)}, ${format(lastSyncedAt, 'p')}`);
     return syncStrings.scope;
   }
 

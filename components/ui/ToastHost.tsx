@@ -3,23 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ICON_SIZE, RADIUS, SCREEN_GUTTER, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { ICON_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
+import { commonStrings } from '@/constants/strings/common';
 import { useAppStore, useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
 
 /** Renders the current toast. The root has one host, and so has each modal, which covers it. */
 export function ToastHost() {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
+  // An inverted toast would dazzle in the dark.
+  const [backgroundColor, textColor] =
+    colorScheme === 'dark'
+      ? [colors.selectedSurface, colors.text]
+      : [colors.text, colors.inverseText];
   const { top, left, right } = useSafeAreaInsets();
   const hostId = useId();
-  const { registerHost, runToastAction } = useStores().toast.getState();
+  const { expireToast, registerHost, runToastAction } = useStores().toast.getState();
   const toast = useAppStore('toast', (state) =>
     state.hostIds.at(-1) === hostId ? state.toast : null
   );
@@ -38,22 +45,23 @@ export function ToastHost() {
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(DURATION_MS.row)}
-        style={[styles.toast, { backgroundColor: colors.text }]}
+        style={[styles.toast, { backgroundColor }]}
       >
-        {toast.tone && (
-          <Icon name={TONE_ICONS[toast.tone]} size={ICON_SIZE.md} color={colors.inverseText} />
-        )}
-        <AppText variant="label" role="alert" color={colors.inverseText} style={styles.message}>
+        {toast.tone && <Icon name={TONE_ICONS[toast.tone]} size={ICON_SIZE.md} color={textColor} />}
+        <AppText variant="label" role="alert" color={textColor} style={styles.message}>
           {toast.message}
         </AppText>
         {toast.action && (
           <>
             <View style={[styles.separator, { backgroundColor: colors.fieldBorder }]} />
-            <TextButton
-              label={toast.action.label}
-              color={colors.inverseText}
-              onPress={runToastAction}
-              style={styles.action}
+            <TextButton label={toast.action.label} color={textColor} onPress={runToastAction} />
+            <IconButton
+              icon="close"
+              iconSize={ICON_SIZE.md}
+              label={commonStrings.hideMessage}
+              color={textColor}
+              onPress={expireToast}
+              style={styles.closeButton}
             />
           </>
         )}
@@ -65,22 +73,23 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    paddingTop: SPACING.md,
-    paddingHorizontal: SCREEN_GUTTER,
+    padding: SPACING.xs,
     alignItems: 'center',
   },
   interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   toast: {
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
+    // On a phone this covers the header completely.
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.bar,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, fontSize: 15, paddingVertical: SPACING.md },
   separator: { width: 1, height: 20, marginLeft: SPACING.xs },
-  action: { marginHorizontal: -SPACING.xs },
+  closeButton: { marginHorizontal: -SPACING.sm },
 });

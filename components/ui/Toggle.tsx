@@ -1,8 +1,18 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { WHITE } from '@/constants/colors';
-import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { DURATION_MS } from '@/constants/motion';
 import { useTheme } from '@/hooks/useTheme';
+
+import { Touchable } from './Touchable';
+
+const TRACK_WIDTH = 50;
+const TRACK_PADDING = 3;
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 interface Props {
   /** Read by screen readers. */
@@ -14,37 +24,38 @@ interface Props {
 
 export function Toggle({ label, value, onChange, disabled }: Props) {
   const { colors } = useTheme();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.segment }) },
+    ],
+  }));
+
   return (
-    <View style={styles.target}>
-      {/* The system's switch is shorter than a touch target. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={StyleSheet.absoluteFill}
-      />
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        style={styles.switch}
-        thumbColor={WHITE}
-        trackColor={{ true: colors.accent, false: colors.fieldBorder }}
-        ios_backgroundColor={colors.fieldBorder}
-      />
-    </View>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => {
+        void selectionAsync();
+        onChange(!value);
+      }}
+      style={styles.target}
+    >
+      <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.fieldBorder }]}>
+        <Animated.View style={[styles.thumb, thumbPosition]} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', borderRadius: RADIUS.pill },
+  track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: RADIUS.pill },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: WHITE,
   },
-  switch: { alignSelf: 'center' },
 });

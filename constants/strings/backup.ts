@@ -24,9 +24,9 @@ function describeRestore({ articles, folders, notes, summaries }: RestoredCounts
 export const backupStrings = {
   backUp: {
     title: 'Back Up Library',
-    subtitle: 'Articles, folders, notes and summaries in one file',
+    subtitle: 'Library and notebook in one file',
   },
-  restore: { title: 'Restore from Backup', subtitle: "Adds what's missing and keeps newer edits" },
+  restore: { title: 'Restore from Backup', subtitle: "Adds what's missing" },
   inProgress: { backUp: 'Backing up your library', restore: 'Restoring your library' },
   keepOpen: 'Keep Pagewren open until this finishes',
   emptyLibrary: "There's nothing to back up yet. Convert an article first.",

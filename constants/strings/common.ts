@@ -29,6 +29,7 @@ export const commonStrings = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  hideMessage: 'Hide message',
   loading: 'Loading',
   more: 'More',
   save: 'Save',

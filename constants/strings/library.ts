@@ -51,12 +51,12 @@ export const libraryStrings = {
     title: 'Folders',
     none: 'Group articles by topic, project or series. Make a folder, then move articles into it.',
     moveTitle: 'Move to',
-    create: 'New folder',
+    create: 'New Folder',
     confirmCreate: 'Create',
     confirmCreateAndMove: 'Create and move',
     rename: 'Rename',
     renameTitle: 'Rename folder',
-    delete: 'Delete folder',
+    delete: 'Delete Folder',
     deleteHint: 'Deleting a folder moves its articles to Unfiled',
     options: (name: string) => `Options for folder ${name}`,
     nameField: 'Folder name',
@@ -68,7 +68,7 @@ export const libraryStrings = {
     discardName: {
       title: 'Discard this name?',
       message: "It hasn't been saved",
-      cancelLabel: 'Keep editing',
+      cancelLabel: 'Keep Editing',
     },
   },
   search: {

@@ -8,7 +8,7 @@ export const notebookStrings = {
   openLibrary: 'Open your library',
   empty: {
     title: 'Select text in the reader to save a note.',
-    message: 'Each passage is kept with your comment and its source',
+    message: 'Passages are kept with their source',
   },
   noResults: { title: 'No notes match.', message: 'Try fewer or different words' },
   clearSearch: 'Clear Search',

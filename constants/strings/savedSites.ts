@@ -4,7 +4,7 @@ export const savedSitesStrings = {
   tabs: { favorites: 'Favorites', history: 'History', watchHistory: 'Watch History' },
   favoriteKinds: { site: 'Sites', watch: 'Watch' },
   search: 'Search titles and addresses',
-  openWebsite: 'Open a Website',
+  openWebsite: 'Open a website',
   rename: 'Rename',
   renameSite: (title: string) => `Rename ${title}`,
   renameFavorite: 'Rename Favorite',
@@ -13,7 +13,7 @@ export const savedSitesStrings = {
   discardName: {
     title: 'Discard the new name?',
     message: 'This Favorite will keep its current one',
-    cancelLabel: 'Keep editing',
+    cancelLabel: 'Keep Editing',
   },
   remove: 'Remove',
   deleteSite: (title: string) => `Delete ${title}`,

@@ -36,7 +36,7 @@ test('check 10: deleting a folder moves its article to Unfiled', async ({ page }
 
   await getButton(page, 'Folders').click();
   await pressDialogButton(page, 'Options for folder Essays');
-  await pressDialogButton(page, 'Delete folder');
+  await pressDialogButton(page, 'Delete Folder');
   await getPill(page, 'Unfiled').click();
 
   await expect(getPill(page, 'Essays')).toHaveCount(0);

@@ -83,7 +83,7 @@ test('the controls of the Library and its sheets are accessible', ({ page }) =>
     () => getButton(page, 'Done').click(),
     () => searchLibrary(page, 'tide'),
     () => getButton(page, 'Folders').click(),
-    () => pressDialogButton(page, 'New folder'),
+    () => pressDialogButton(page, 'New Folder'),
     () => page.getByLabel('Folder name').waitFor(),
   ]));
 

@@ -45,7 +45,7 @@ async function markLivePage(page: Page) {
 test("resizing keeps an open sheet's draft", async ({ page }) => {
   await openSampleLibrary(page);
   await getButton(page, 'Folders').click();
-  await pressDialogButton(page, 'New folder');
+  await pressDialogButton(page, 'New Folder');
   await page.getByLabel('Folder name').fill('Tide tables');
 
   await resizeThroughLayouts(page);

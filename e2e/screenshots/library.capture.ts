@@ -69,7 +69,7 @@ for (const action of ['Move', 'Delete']) {
     inSampleLibrary(async (page) => {
       await openRowMenu(page);
       await pressDialogButton(page, action);
-      await getButton(page, /^(New folder|Undo)$/).waitFor();
+      await getButton(page, /^(New Folder|Undo)$/).waitFor();
     })
   );
 }

@@ -33,10 +33,10 @@ export async function swipeRow(page: Page, row: Locator) {
   await getButton(page, 'Move').waitFor();
 }
 
-/** From the Library, submits the New folder form. A valid name leads back to the folder list. */
+/** From the Library, submits the New Folder form. A valid name leads back to the folder list. */
 export async function submitNewFolder(page: Page, name: string) {
   await getButton(page, 'Folders').click();
-  await pressDialogButton(page, 'New folder');
+  await pressDialogButton(page, 'New Folder');
   await page.getByLabel('Folder name').fill(name);
   await pressDialogButton(page, 'Create');
 }

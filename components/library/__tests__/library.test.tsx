@@ -89,7 +89,7 @@ describe('article actions', () => {
 
     fireEvent(getRow(articles[3]), 'longPress');
     await pressControl('Move');
-    await pressControl('New folder');
+    await pressControl('New Folder');
     await typeText('Folder name', 'Essays');
     await pressControl('Create and move');
 

@@ -14,7 +14,7 @@ beforeEach(async () => {
 async function openNewFolderSheet() {
   await pressControl('Library', 'tab');
   await pressControl('Folders');
-  await pressControl('New folder');
+  await pressControl('New Folder');
 }
 
 describe('with a screen reader', () => {
