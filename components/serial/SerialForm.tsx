@@ -41,13 +41,11 @@ export function SerialForm() {
     setNameError(result.nameError);
     if (!result.folder) return;
     Keyboard.dismiss();
-    void serial
-      .getState()
-      .saveSerial({
-        firstChapter: content,
-        folderId: result.folder.id,
-        maxChapterCount: Number(chapterCount),
-      });
+    void serial.getState().saveSerial({
+      firstChapter: content,
+      folderId: result.folder.id,
+      maxChapterCount: Number(chapterCount),
+    });
   });
 
   return (
