@@ -69,6 +69,7 @@ describe('the index follows the articles store', () => {
   it('keeps its entries when the collection cannot be read', async () => {
     const { services } = await launchWithArticle();
     jest.spyOn(services.documentFiles, 'readText').mockRejectedValue(new Error('EIO'));
+    jest.spyOn(services.documentFiles, 'readBytes').mockRejectedValue(new Error('EIO'));
 
     await launchStores(services);
     await flushPromises();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform, Switch } from 'react-native';
+import { Platform } from 'react-native';
 
 import { exportStrings } from '@/constants/strings/export';
 import { convertStory } from '@/dev/testing/appActions';
@@ -53,7 +53,7 @@ it('closes and shares a file of the chosen format', async () => {
 it('leaves notes out by default', async () => {
   await openPdfExport();
 
-  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
+  expect(screen.getByRole('switch', { name: 'Include my notes' })).not.toBeChecked();
 });
 
 it('shows progress while the file is made', async () => {
